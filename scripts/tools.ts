@@ -1,0 +1,23 @@
+import { spawnSync, type SpawnSyncOptions } from 'node:child_process';
+import { join } from 'node:path';
+import which from 'which';
+
+export const REPOSITORY = join(__dirname, '..');
+
+export function fail(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
+/** The full path of a program on PATH. */
+export function findTool(name: string): string {
+  return (
+    which.sync(name, { nothrow: true }) ?? fail(`${name} is not on PATH. The README lists what to install.`)
+  );
+}
+
+/** Runs a program in the repository's root, and ends this one if it fails. */
+export function runTool(name: string, args: readonly string[], options: SpawnSyncOptions = {}): void {
+  const { status } = spawnSync(findTool(name), args, { cwd: REPOSITORY, stdio: 'inherit', ...options });
+  if (status !== 0) fail(`Failed: ${[name, ...args].join(' ')}`);
+}
