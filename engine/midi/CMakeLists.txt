@@ -1,0 +1,2 @@
+gyrefold_add_library(gyrefold_midi MidiMapper.cpp)
+target_link_libraries(gyrefold_midi PUBLIC gyrefold_parameters)
