@@ -1,0 +1,2 @@
+gyrefold_add_library(gyrefold_bounce Bounce.cpp WavFormat.cpp)
+target_link_libraries(gyrefold_bounce PUBLIC gyrefold_dsp)
