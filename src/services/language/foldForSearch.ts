@@ -1,0 +1,8 @@
+import { deburr } from 'lodash-es';
+
+/** Text without the differences that a search should ignore: case, accents and typographic marks. */
+export function foldForSearch(text: string): string {
+  return deburr(text.normalize('NFKD').toLowerCase())
+    .replace(/[‘’]/g, "'")
+    .replace(/[‐‑–−]/g, '-');
+}

@@ -1,0 +1,12 @@
+require('react-native-reanimated').setUpTests();
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Reanimated finishes starting on a real frame, so the clock is faked only after that, and only once.
+beforeAll(async () => {
+  await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  jest.useFakeTimers();
+});
