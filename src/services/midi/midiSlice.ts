@@ -24,8 +24,8 @@ export const midiSlice = createSlice({
       state.settings.enabled = true;
       state.learning = payload;
     },
-    learningStopped(state) {
-      state.learning = null;
+    learningStopped(state, { payload }: PayloadAction<MidiTarget>) {
+      if (state.learning === payload) state.learning = null;
     },
     controllerLearned(state, { payload: controller }: PayloadAction<number>) {
       const target = state.learning;
@@ -41,8 +41,14 @@ export const midiSlice = createSlice({
     },
     midiDevicesReported(state, { payload }: PayloadAction<MidiDevices>) {
       state.devices = payload;
-      if (payload.access !== 'granted') state.learning = null;
+      if (payload.access === 'granted') return;
+      // Turned off again, the switch can ask once more.
+      state.settings.enabled = false;
+      state.learning = null;
     },
+  },
+  selectors: {
+    selectMidiRefusal: ({ devices }) => (devices && devices.access !== 'granted' ? devices.access : null),
   },
 });
 
@@ -54,3 +60,4 @@ export const {
   mappingRemoved,
   midiDevicesReported,
 } = midiSlice.actions;
+export const { selectMidiRefusal } = midiSlice.selectors;

@@ -1,0 +1,2 @@
+gyrefold_add_test(midi_tests MidiMapperTest.cpp)
+target_link_libraries(midi_tests PRIVATE gyrefold_midi)
