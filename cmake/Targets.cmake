@@ -1,9 +1,14 @@
 include_guard(GLOBAL)
 
-# Warnings go on our own sources alone: JUCE compiles its modules into the targets that use them.
+# Warnings go on our own sources alone, since a target may also compile a library's.
 function(gyrefold_warn_about)
   set_property(SOURCE ${ARGN} APPEND PROPERTY COMPILE_OPTIONS
     -Wall -Wextra -Wshadow -Wconversion $<$<BOOL:${GYREFOLD_TESTS}>:-Werror>)
+endfunction()
+
+# Sets a release build's optimisation level, for code where building time matters more than speed.
+function(gyrefold_optimise target level)
+  target_compile_options(${target} PRIVATE $<$<NOT:$<CONFIG:Debug>>:-O${level}>)
 endfunction()
 
 function(gyrefold_add_library name)
@@ -11,11 +16,12 @@ function(gyrefold_add_library name)
   gyrefold_warn_about(${ARGN})
 endfunction()
 
-# A GoogleTest program, which CTest runs as one test.
+# A GoogleTest program, which CTest runs as one test in the repository's root.
 function(gyrefold_add_test name)
   find_package(GTest REQUIRED)
   add_executable(${name} ${ARGN})
   gyrefold_warn_about(${ARGN})
+  gyrefold_optimise(${name} 1)
   target_link_libraries(${name} PRIVATE GTest::gtest_main)
   add_test(NAME ${name} COMMAND ${name} WORKING_DIRECTORY "${Gyrefold_SOURCE_DIR}")
 endfunction()
