@@ -1,0 +1,21 @@
+#pragma once
+
+#include <filesystem>
+
+#include "control/FileDialogs.h"
+#include "control/Requests.h"
+
+// The native half of the services that a web view cannot supply itself.
+namespace gyrefold {
+
+/// `storage.getMany {store, keys}`, `storage.setMany {store, entries}`, `storage.removeMany {store, keys}`
+/// and `storage.getAllKeys {store}`, where the store is "presets" or "settings".
+void serveStorage(Requests& requests, const std::filesystem::path& dataFolder);
+
+/// `userFiles.openText {maxBytes}` and `userFiles.saveText {fileName, text}`.
+void serveUserFiles(Requests& requests, FileDialogs& dialogs);
+
+/// `audioFiles.pick {}` and `audioFiles.saveExport {fileName, uri}`, which moves a file of `exportFolder`.
+void serveAudioFiles(Requests& requests, FileDialogs& dialogs, const std::filesystem::path& exportFolder);
+
+}  // namespace gyrefold
