@@ -1,0 +1,23 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { createAudioEngine } from '../src/services/engine/createAudioEngine';
+import type { EngineTransport } from '../src/services/engine/protocol';
+import { FrameHtmlView } from '../src/services/manual/browser/FrameHtmlView';
+import { browserUserFiles } from '../src/services/platform/browser/browserUserFiles';
+import { pageKeyboard } from '../src/services/platform/browser/pageKeyboard';
+import { browserAudioFiles } from '../src/services/playback/browser/browserAudioFiles';
+import { browserMicrophone } from '../src/services/playback/browser/browserMicrophone';
+import type { Services } from '../src/services/Services';
+
+export function createBrowserServices(transport: EngineTransport) {
+  const storage = createAsyncStorage('gyrefold');
+  return {
+    engine: createAudioEngine(transport),
+    settingsStorage: storage,
+    presetStorage: storage,
+    userFiles: browserUserFiles,
+    keyboard: pageKeyboard,
+    deviceLanguages: navigator.languages,
+    HtmlView: FrameHtmlView,
+    standalone: { audioFiles: browserAudioFiles, microphone: browserMicrophone, midiNeedsPermission: true },
+  } satisfies Services;
+}
