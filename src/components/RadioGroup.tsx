@@ -14,6 +14,7 @@ export interface ChoiceProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  onLongPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -35,6 +36,7 @@ export function RadioGroup<Value>({
   options,
   value,
   onChange,
+  onLongPress,
   style,
   optionStyle,
   renderOption,
@@ -65,6 +67,7 @@ export function RadioGroup<Value>({
           aria-checked={option.value === value}
           tabIndex={index === tabStop ? 0 : -1}
           onPress={() => onChange(option.value)}
+          onLongPress={onLongPress}
           onKeyDown={(event) => step(event, index)}
           style={optionStyle(option.value === value)}
         >

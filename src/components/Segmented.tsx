@@ -1,14 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import { RadioGroup, type ChoiceProps } from './RadioGroup';
 import { Text } from './Text';
 import { colors, radius, space } from './theme';
 
 interface Props<Value> extends ChoiceProps<Value> {
   size?: 'regular' | 'large';
+  labelStyle?: StyleProp<TextStyle>;
 }
 
 /** A few short choices side by side. */
-export function Segmented<Value>({ size = 'regular', style, ...choice }: Props<Value>) {
+export function Segmented<Value>({ size = 'regular', style, labelStyle, ...choice }: Props<Value>) {
   return (
     <RadioGroup
       {...choice}
@@ -19,7 +20,9 @@ export function Segmented<Value>({ size = 'regular', style, ...choice }: Props<V
           <Text
             variant={size === 'large' ? 'title' : 'control'}
             tone={isChosen ? 'ground' : 'quiet'}
-            style={styles.label}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={[styles.label, labelStyle]}
           >
             {label}
           </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -28,20 +29,23 @@ export function Sheet({ title, onClose, children }: Props) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.stage, isNarrow && styles.low]}>
-        <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
-        <View style={[styles.sheet, { marginTop: top + space.s, marginBottom: bottom + space.s }]}>
-          <View style={styles.bar}>
-            <Text role="heading" aria-level={2} variant="title" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView behavior="padding" style={[styles.stage, isNarrow && styles.low]}>
+          <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+          <View style={[styles.sheet, { marginTop: top + space.s, marginBottom: bottom + space.s }]}>
+            <View style={styles.bar}>
+              <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -6,16 +6,17 @@ import { Touchable } from './Touchable';
 interface Props extends RowLabelProps {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
+  onLongPress?: () => void;
   disabled?: boolean;
 }
 
-export function SwitchRow({ label, note, isOn, onChange, disabled }: Props) {
+export function SwitchRow({ label, note, isOn, onChange, ...rest }: Props) {
   return (
     <Touchable
       role="switch"
       aria-label={label}
       aria-checked={isOn}
-      disabled={disabled}
+      {...rest}
       onPress={() => onChange(!isOn)}
       style={rowStyle}
     >

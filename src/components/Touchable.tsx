@@ -9,8 +9,13 @@ import {
 } from 'react-native';
 import { TOUCH_TARGET } from './theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPress' | 'onLongPress'
+> {
   onPress: () => void;
+  /** F2 does the same from a keyboard. */
+  onLongPress?: () => void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
   ref?: Ref<View>;
@@ -21,6 +26,7 @@ export function Touchable({ role = 'button', style, onKeyDown, ...rest }: Toucha
   // react-native-web answers Space for buttons only, but radios, tabs and switches need it too.
   function handleKey(event: KeyboardEvent): void {
     onKeyDown?.(event);
+    if (event.key === 'F2') rest.onLongPress?.();
     if (event.key !== ' ' || role === 'button' || rest.disabled) return;
     event.preventDefault();
     if (!event.repeat) rest.onPress();
