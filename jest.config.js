@@ -9,24 +9,26 @@ const MODULES_TO_TRANSFORM = [
   'react-redux',
   'uuid',
 ];
-const transformIgnorePatterns = [`node_modules/(?!(${MODULES_TO_TRANSFORM.join('|')})/)`];
+
+const project = (name, options) => ({
+  displayName: name,
+  roots: [`<rootDir>/test/${name}`],
+  transform: { '\\.[jt]sx?$': 'babel-jest', '\\.md$': '<rootDir>/test/support/markdownTransform.js' },
+  transformIgnorePatterns: [`node_modules/(?!(${MODULES_TO_TRANSFORM.join('|')})/)`],
+  ...options,
+});
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    ...['unit', 'sound'].map((name) => ({
-      displayName: name,
-      roots: [`<rootDir>/test/${name}`],
-      transformIgnorePatterns,
-    })),
-    {
-      displayName: 'components',
-      roots: ['<rootDir>/test/components'],
+    project('unit'),
+    // Looking Math up through Jest's sandbox slows numeric loops twentyfold.
+    project('sound', { sandboxInjectedGlobals: ['Math'] }),
+    project('components', {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
       setupFilesAfterEnv: ['<rootDir>/test/components/setup.js'],
-      transformIgnorePatterns,
-    },
+    }),
   ],
 };

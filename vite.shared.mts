@@ -27,10 +27,22 @@ const worklets: Plugin = {
   },
 };
 
+const markdownAsText: Plugin = {
+  name: 'markdown-as-text',
+  transform: {
+    filter: { id: /\.md$/ },
+    handler: (markdown) => ({
+      code: `export default ${JSON.stringify(markdown)};`,
+      map: null,
+      moduleType: 'js',
+    }),
+  },
+};
+
 /** What every web build of the React Native interface needs. */
 export function reactNativeWeb(mode: string): UserConfig {
   return {
-    plugins: [worklets, react()],
+    plugins: [worklets, markdownAsText, react()],
     define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     optimizeDeps: { rolldownOptions: { resolve: { extensions } } },

@@ -7,8 +7,8 @@ export type Routes = {
   Presets: undefined;
   AudioSource: undefined;
   Documentation: undefined;
-  /** With a `query`, the chapter marks its matches and opens at the one in block `blockIndex`. */
-  Chapter: { chapterId: ChapterId; query?: string; blockIndex?: number };
+  /** With a `query`, the chapter marks its matches and opens at the one in section `sectionIndex`. */
+  Chapter: { chapterId: ChapterId; query?: string; sectionIndex?: number };
   Settings: undefined;
   Licences: undefined;
   Midi: undefined;

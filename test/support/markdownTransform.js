@@ -1,0 +1,1 @@
+exports.process = (markdown) => ({ code: `module.exports = ${JSON.stringify(markdown)};` });
