@@ -26,6 +26,9 @@ class Dispatcher {
   /// Call `kReportsPerSecond` times a second. Nothing piles up, or is lost, while calls are skipped.
   void report();
 
+  /// Sends `running` now if it changed, for a shell that starts and stops the audio itself.
+  void reportRunning();
+
   /// For the shell's own events.
   void send(const Json& event) const;
 
@@ -37,7 +40,7 @@ class Dispatcher {
  private:
   void handle(const Json& command);
   void connect();
-  void reportRunning();
+  void forgetPage();
   void reportReadings(const Readings& readings) const;
   void reportHostTempo();
 

@@ -3,6 +3,7 @@
 #include <cstddef>
 #include <functional>
 #include <nlohmann/json.hpp>
+#include <span>
 #include <string>
 #include <string_view>
 
@@ -16,6 +17,7 @@ using MessageSink = std::function<void(std::string)>;
 /// Room for the largest preset file, 10 MB, escaped inside a message.
 inline constexpr std::size_t kMaxJsonBytes = std::size_t{32} << 20U;
 inline constexpr int kMaxJsonDepth = 16;
+inline constexpr int kMaxJsonValues = 200'000;
 
 /// Like every reader here, throws a `std::exception` that names the fault.
 Json readJson(std::string_view text, std::size_t maxBytes = kMaxJsonBytes);
@@ -28,5 +30,11 @@ Json shortestNumber(float value);
 
 /// A whole number from `min` to `max`.
 int readInteger(const Json& json, int min, int max);
+const std::string& readText(const Json& json);
+const Json::array_t& readArray(const Json& json);
+const Json::object_t& readObject(const Json& json);
+
+/// The index of a text among `names`.
+std::size_t readChoice(const Json& json, std::span<const std::string_view> names);
 
 }  // namespace gyrefold
