@@ -5,6 +5,9 @@ declare module 'react-native' {
   interface ViewProps {
     onKeyDown?: (event: KeyboardEvent) => void;
   }
+  interface ViewStyle {
+    willChange?: 'transform' | 'opacity';
+  }
   interface PressableStateCallbackType {
     readonly hovered?: boolean;
   }
