@@ -2,19 +2,31 @@
 
 #include <bitset>
 #include <cstddef>
+#include <cstdint>
 #include <memory>
 
+#include "dsp/Controls.h"
 #include "dsp/HostTransport.h"
 #include "dsp/Readings.h"
 #include "parameters/Parameters.h"
 
 namespace gyrefold {
 
-/// The whole effect. One thread uses it at a time, and only construction and `prepare` allocate.
+class AnyChain;
+
+/// The baseline is SSE2, NEON or WebAssembly SIMD. The best is AVX2 with FMA on a processor that has them.
+enum class InstructionSet : std::uint8_t { best, baseline };
+
+/// The whole effect; Chain.h shows its signal flow. One thread uses it at a time, and only construction
+/// and `prepare` allocate.
 class Engine {
  public:
+  /// Starts with the default patch, prepared for 48 kHz.
   Engine();
+  explicit Engine(InstructionSet instructionSet);
   ~Engine();
+
+  [[nodiscard]] bool usesAvx2() const noexcept { return usesAvx2_; }
 
   /// Takes 8 to 192 kHz and beyond, keeps the parameters, and resets.
   void prepare(double sampleRateHz);
@@ -49,6 +61,14 @@ class Engine {
 
   /// The longest tail of any patch, for hosts that ask once.
   static double longestTailSeconds() noexcept;
+
+ private:
+  void handOverControls() noexcept;
+
+  std::unique_ptr<AnyChain> chain_;
+  Controls controls_;
+  bool controlsChanged_ = true;
+  bool usesAvx2_ = false;
 };
 
 }  // namespace gyrefold

@@ -1,0 +1,21 @@
+#pragma once
+
+#include "dsp/parts/Simd.h"
+
+namespace gyrefold::GYREFOLD_BUILD {
+
+/// The highest level since it was last read.
+class PeakMeter {
+ public:
+  void note(Floats levels) noexcept { store(peaks_.data(), max(load(peaks_.data()), levels)); }
+
+  float take() noexcept {
+    const auto peaks = std::exchange(peaks_, {});
+    return *std::max_element(peaks.begin(), peaks.end());
+  }
+
+ private:
+  alignas(sizeof(Floats)) std::array<float, kLanes> peaks_{};
+};
+
+}  // namespace gyrefold::GYREFOLD_BUILD
