@@ -40,11 +40,13 @@ ParameterChange parameterChange(ParameterId id, std::uint8_t value) {
 
 void MidiMapper::configure(const MidiSettings& settings) noexcept {
   // A pedal that was down under other settings may never report its release under these.
-  if (settings != settings_) {
-    pedalsDown_.reset();
-    speedBeforeBrake_.reset();
-  }
+  if (settings != settings_) reset();
   settings_ = settings;
+}
+
+void MidiMapper::reset() noexcept {
+  pedalsDown_.reset();
+  speedBeforeBrake_.reset();
 }
 
 MidiOutcome MidiMapper::handle(std::span<const std::uint8_t> message, SpeedMode speedMode) noexcept {

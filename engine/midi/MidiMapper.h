@@ -30,6 +30,9 @@ class MidiMapper {
  public:
   void configure(const MidiSettings& settings) noexcept;
 
+  /// Forgets which pedals are down.
+  void reset() noexcept;
+
   /// While learning, the next controller that moves is reported instead of obeyed.
   void setLearning(bool learning) noexcept { learning_ = learning; }
 
