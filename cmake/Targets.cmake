@@ -1,9 +1,19 @@
 include_guard(GLOBAL)
 
+set(GYREFOLD_WARNINGS -Wall -Wextra -Wshadow -Wconversion $<$<BOOL:${GYREFOLD_TESTS}>:-Werror>)
+
 # Warnings go on our own sources alone, since a target may also compile a library's.
 function(gyrefold_warn_about)
-  set_property(SOURCE ${ARGN} APPEND PROPERTY COMPILE_OPTIONS
-    -Wall -Wextra -Wshadow -Wconversion $<$<BOOL:${GYREFOLD_TESTS}>:-Werror>)
+  set_property(SOURCE ${ARGN} APPEND PROPERTY COMPILE_OPTIONS ${GYREFOLD_WARNINGS})
+endfunction()
+
+# Joins a target's sources, all of them ours, into one unit, so that large headers are read only once.
+function(gyrefold_compile_as_one target)
+  get_target_property(sources ${target} SOURCES)
+  # CMake would keep a source with options of its own apart.
+  set_property(SOURCE ${sources} PROPERTY COMPILE_OPTIONS)
+  target_compile_options(${target} PRIVATE ${GYREFOLD_WARNINGS})
+  set_target_properties(${target} PROPERTIES UNITY_BUILD ON UNITY_BUILD_BATCH_SIZE 0)
 endfunction()
 
 # Sets a release build's optimisation level, for code where building time matters more than speed.
