@@ -9,7 +9,10 @@ runTool('npm', ['run', '--silent', 'build:editor', '--', '--logLevel', 'warn', '
 
 // Latin-1 gives one character for each byte.
 const bytes = readFileSync(join(pageFolder, 'web/editor.html'), 'latin1');
-const literal = bytes.replace(/[^ -~]|["\\?]/g, (byte) => `\\${byte.charCodeAt(0).toString(8).padStart(3, '0')}`);
+const literal = bytes.replace(
+  /[^ -~]|["\\?]/g,
+  (byte) => `\\${byte.charCodeAt(0).toString(8).padStart(3, '0')}`,
+);
 writeFileSync(
   target,
   `#include "view/Page.h"\nstd::string_view gyrefold::pageHtml() { return {"${literal}", ${bytes.length}}; }\n`,

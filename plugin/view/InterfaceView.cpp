@@ -1,9 +1,10 @@
 #include "view/InterfaceView.h"
 
-#include <algorithm>
 #include <array>
 #include <utility>
 
+#include "control/Files.h"
+#include "control/PageServices.h"
 #include "view/Page.h"
 
 namespace gyrefold {
@@ -36,6 +37,15 @@ const LostPageText& lostPageText() {
   return kLostPageTexts.front();
 }
 
+std::filesystem::path sharedDataFolder() {
+#if JUCE_IOS
+  const auto container = juce::File::getContainerForSecurityApplicationGroupIdentifier("group.app.gyrefold");
+  return pathFromUtf8(container.getFullPathName().toRawUTF8());
+#else
+  return userDataFolder();
+#endif
+}
+
 }  // namespace
 
 InterfaceView::InterfaceView(WebView::Callbacks callbacks)
@@ -64,6 +74,14 @@ InterfaceView::InterfaceView(WebView::Callbacks callbacks)
   addChildComponent(notice_);
   addChildComponent(reloadButton_);
   addAndMakeVisible(*webView_);
+}
+
+void InterfaceView::serve(Requests& requests, ShellKind kind) {
+  requests.add("describeShell", [kind](const Json&) {
+    return Json{{"standalone", kind == ShellKind::standalone}};
+  });
+  serveStorage(requests, sharedDataFolder());
+  serveUserFiles(requests, dialogs());
 }
 
 void InterfaceView::paint(juce::Graphics& graphics) { graphics.fillAll(juce::Colour(kGroundColour)); }

@@ -86,8 +86,8 @@ class JuceWebView final : public WebView {
         .withNativeIntegrationEnabled()
         .withUserScript(kBridgeScript)
         .withResourceProvider(servePage)
-        .withEventListener("fromPage",
-                           [this](const juce::var& json) { callbacks_.onMessage(json.toString().toRawUTF8()); })
+        .withEventListener(
+            "fromPage", [this](const juce::var& json) { callbacks_.onMessage(json.toString().toRawUTF8()); })
         .withEventListener("space", [this](const juce::var&) { passSpaceToHost(); });
   }
 
@@ -101,11 +101,12 @@ class JuceWebView final : public WebView {
   void choose(const juce::File& suggestion, const juce::String& pattern, int mode, Chosen chosen) {
     // An AUv3 has no window of its own, so its dialog needs a parent.
     chooser_.emplace("Gyrefold", suggestion, pattern, true, false, this);
-    chooser_->launchAsync(mode | juce::FileBrowserComponent::canSelectFiles,
-                          [chosen = std::move(chosen)](const juce::FileChooser& chooser) {
-                            const juce::String path = chooser.getResult().getFullPathName();
-                            chosen(path.isEmpty() ? std::nullopt : std::optional(pathFromUtf8(path.toRawUTF8())));
-                          });
+    chooser_->launchAsync(
+        mode | juce::FileBrowserComponent::canSelectFiles,
+        [chosen = std::move(chosen)](const juce::FileChooser& chooser) {
+          const juce::String path = chooser.getResult().getFullPathName();
+          chosen(path.isEmpty() ? std::nullopt : std::optional(pathFromUtf8(path.toRawUTF8())));
+        });
   }
 
   Callbacks callbacks_;

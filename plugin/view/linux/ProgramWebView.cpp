@@ -55,7 +55,8 @@ class ProgramWebView final : public WebView, private juce::ComponentMovementWatc
       return;
     }
     const auto* peer = getPeer();
-    const auto pixels = (peer->getAreaCoveredBy(*this).toDouble() * peer->getPlatformScaleFactor()).toNearestInt();
+    const auto pixels =
+        (peer->getAreaCoveredBy(*this).toDouble() * peer->getPlatformScaleFactor()).toNearestInt();
     send(FrameKind::placement, (pixels.toString() + " " + juce::String(getWidth())).toRawUTF8());
   }
 

@@ -22,7 +22,8 @@ std::vector<char*> programEnvironment() {
   std::vector<char*> variables;
   for (char** entry = environ; *entry != nullptr; ++entry) {
     const auto names = [entry](std::string_view name) { return std::string_view(*entry).starts_with(name); };
-    if (std::none_of(kHostOnlyVariables.begin(), kHostOnlyVariables.end(), names)) variables.push_back(*entry);
+    if (std::none_of(kHostOnlyVariables.begin(), kHostOnlyVariables.end(), names))
+      variables.push_back(*entry);
   }
   variables.push_back(nullptr);
   return variables;
@@ -50,13 +51,15 @@ pid_t startProgram(int socket, std::uintptr_t parentWindow) {
   posix_spawnattr_destroy(&attributes);
   posix_spawn_file_actions_destroy(&files);
   if (error == 0) return processId;
-  juce::Logger::writeToLog("Gyrefold cannot start " + program + ": " + std::generic_category().message(error));
+  juce::Logger::writeToLog("Gyrefold cannot start " + program + ": " +
+                           std::generic_category().message(error));
   return 0;
 }
 
 }  // namespace
 
-ViewProcess::ViewProcess(std::uintptr_t parentWindow, Callbacks callbacks) : callbacks_(std::move(callbacks)) {
+ViewProcess::ViewProcess(std::uintptr_t parentWindow, Callbacks callbacks)
+    : callbacks_(std::move(callbacks)) {
   // After any failure here the first read fails too, and reports the end.
   std::array<int, 2> sockets{};
   if (socketpair(AF_UNIX, SOCK_STREAM | SOCK_CLOEXEC, 0, sockets.data()) == 0) {
@@ -69,9 +72,11 @@ ViewProcess::ViewProcess(std::uintptr_t parentWindow, Callbacks callbacks) : cal
 }
 
 ViewProcess::~ViewProcess() {
-  // The program stores nothing, so it needs no time to finish. If a host has collected it, its ID is not ours.
+  // The program stores nothing, so it needs no time to finish. If a host has collected it, its ID is not
+  // ours.
   siginfo_t status{};
-  if (processId_ != 0 && waitid(P_PID, static_cast<id_t>(processId_), &status, WEXITED | WNOHANG | WNOWAIT) == 0) {
+  if (processId_ != 0 &&
+      waitid(P_PID, static_cast<id_t>(processId_), &status, WEXITED | WNOHANG | WNOWAIT) == 0) {
     killpg(processId_, SIGKILL);
     waitpid(processId_, nullptr, 0);
   }

@@ -14,9 +14,9 @@ void closeDialog(GtkWidget* dialog, int response, FileChosen chosen) {
 }
 
 GtkFileChooser* showDialog(GtkFileChooserAction action, const char* acceptLabel, FileChosen chosen) {
-  GtkWidget* dialog = gtk_file_chooser_dialog_new("Gyrefold", nullptr, action, inGtksLanguage("_Cancel"),
-                                                  GTK_RESPONSE_CANCEL, inGtksLanguage(acceptLabel),
-                                                  GTK_RESPONSE_ACCEPT, nullptr);
+  GtkWidget* dialog =
+      gtk_file_chooser_dialog_new("Gyrefold", nullptr, action, inGtksLanguage("_Cancel"), GTK_RESPONSE_CANCEL,
+                                  inGtksLanguage(acceptLabel), GTK_RESPONSE_ACCEPT, nullptr);
   gtk_dialog_set_default_response(GTK_DIALOG(dialog), GTK_RESPONSE_ACCEPT);
   gtk_window_set_modal(GTK_WINDOW(dialog), TRUE);
   // Hosts keep a plugin's window on top, where it would cover the dialog.

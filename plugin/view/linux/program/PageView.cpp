@@ -32,14 +32,17 @@ WebKitWebView* createView() {
   g_autoptr(WebKitWebContext) context = webkit_web_context_new_ephemeral();
   webkit_web_context_set_cache_model(context, WEBKIT_CACHE_MODEL_DOCUMENT_VIEWER);
   webkit_web_context_register_uri_scheme(context, kScheme, servePage, nullptr, nullptr);
-  webkit_security_manager_register_uri_scheme_as_secure(webkit_web_context_get_security_manager(context), kScheme);
+  webkit_security_manager_register_uri_scheme_as_secure(webkit_web_context_get_security_manager(context),
+                                                        kScheme);
   return WEBKIT_WEB_VIEW(webkit_web_view_new_with_context(context));
 }
 
 /// Lets through only the page and the manual's inline frames: not a file that is dropped on the window.
-gboolean guardNavigation(WebKitWebView* /*view*/, WebKitPolicyDecision* decision, WebKitPolicyDecisionType type) {
+gboolean guardNavigation(WebKitWebView* /*view*/, WebKitPolicyDecision* decision,
+                         WebKitPolicyDecisionType type) {
   if (type == WEBKIT_POLICY_DECISION_TYPE_RESPONSE) return FALSE;
-  auto* action = webkit_navigation_policy_decision_get_navigation_action(WEBKIT_NAVIGATION_POLICY_DECISION(decision));
+  auto* action =
+      webkit_navigation_policy_decision_get_navigation_action(WEBKIT_NAVIGATION_POLICY_DECISION(decision));
   const std::string_view address = webkit_uri_request_get_uri(webkit_navigation_action_get_request(action));
   if (address == kPageAddress || address.starts_with("about:")) return FALSE;
   webkit_policy_decision_ignore(decision);
@@ -81,7 +84,8 @@ PageView::PageView(Callbacks callbacks) : callbacks_(std::move(callbacks)), view
 
 void PageView::installBridge() {
   WebKitUserContentManager* content = webkit_web_view_get_user_content_manager(view_);
-  g_signal_connect_swapped(content, "script-message-received::message", G_CALLBACK(reportMessage), &callbacks_);
+  g_signal_connect_swapped(content, "script-message-received::message", G_CALLBACK(reportMessage),
+                           &callbacks_);
   g_signal_connect_swapped(content, "script-message-received::space", G_CALLBACK(reportSpace), &callbacks_);
   for (const char* handler : {"message", "space"}) {
     webkit_user_content_manager_register_script_message_handler(content, handler);
@@ -94,8 +98,8 @@ void PageView::installBridge() {
 
 void PageView::post(const std::string& json) const {
   webkit_web_view_call_async_javascript_function(view_, "gyrefoldView.listener?.(json)", -1,
-                                                 g_variant_new_parsed("{'json': <%s>}", json.c_str()), nullptr,
-                                                 nullptr, nullptr, nullptr, nullptr);
+                                                 g_variant_new_parsed("{'json': <%s>}", json.c_str()),
+                                                 nullptr, nullptr, nullptr, nullptr, nullptr);
 }
 
 }  // namespace gyrefold

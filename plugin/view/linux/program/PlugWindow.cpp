@@ -26,7 +26,8 @@ PlugWindow::PlugWindow(Window editorWindow, GtkWidget* content)
       window_(gtk_plug_get_id(GTK_PLUG(plug_))) {
   gtk_container_add(GTK_CONTAINER(plug_), content);
   g_signal_connect(plug_, "destroy", gtk_main_quit, nullptr);
-  // A window manager answers the press by focusing the host's window, so the release takes the keyboard again.
+  // A window manager answers the press by focusing the host's window, so the release takes the keyboard
+  // again.
   for (const char* click : {"button-press-event", "button-release-event"}) {
     g_signal_connect(content, click, G_CALLBACK(takeKeyboardOnClick), this);
   }

@@ -75,8 +75,8 @@ void startGtk() {
   g_unsetenv("GDK_DPI_SCALE");
   gdk_set_allowed_backends("x11");
   gtk_init(nullptr, nullptr);
-  g_object_set(gtk_settings_get_default(), "gtk-xft-dpi", kUnscaledDpi, "gtk-application-prefer-dark-theme", TRUE,
-               nullptr);
+  g_object_set(gtk_settings_get_default(), "gtk-xft-dpi", kUnscaledDpi, "gtk-application-prefer-dark-theme",
+               TRUE, nullptr);
 }
 
 }  // namespace
