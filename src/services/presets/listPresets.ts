@@ -1,5 +1,5 @@
 import type { AppThunk } from '../store/createStore';
-import { inTurn, type PresetTask } from './inTurn';
+import { inTurn, type PresetTask } from './presetTasks';
 import type { PresetSummary } from './preset';
 import { findStaleIds, readListing, type Corrections } from './presetIndex';
 import { listingFailed, presetsListed } from './presetsSlice';
@@ -13,19 +13,18 @@ export const relist =
     return listing.presets;
   };
 
-const showList = (corrections?: Corrections): PresetTask =>
-  inTurn('presets.readFailed', (dispatch) =>
-    dispatch(relist(corrections)).then(
-      () => true,
-      () => false,
-    ),
-  );
+const relistInTurn = (corrections?: Corrections): PresetTask =>
+  inTurn((dispatch) => dispatch(relist(corrections)).then(() => true));
 
 /** Shows the list from the index at once, and then checks it against the records. */
 export const listPresets =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { presetStorage }) => {
-    const staleIds = (await dispatch(showList())) && (await findStaleIds(presetStorage).catch(() => null));
-    const isRight = staleIds && (staleIds.length === 0 || (await dispatch(showList({ staleIds }))));
-    if (!isRight) dispatch(listingFailed());
+    try {
+      await dispatch(relistInTurn());
+      const staleIds = await findStaleIds(presetStorage);
+      if (staleIds.length > 0) await dispatch(relistInTurn({ staleIds }));
+    } catch {
+      dispatch(listingFailed());
+    }
   };

@@ -3,7 +3,7 @@ import { noticeShown } from '../notices/noticesSlice';
 import { soundLoaded, type PresetLabel } from '../patch/patchSlice';
 import type { AppThunk } from '../store/createStore';
 import { FACTORY_PRESETS, findFactoryPreset } from './factoryPresets';
-import { inTurn, type PresetTask } from './inTurn';
+import { storageTask, type PresetTask } from './presetTasks';
 import { relist } from './listPresets';
 import { soundOf, type Preset } from './preset';
 import { readRecord } from './presetRecords';
@@ -31,11 +31,11 @@ const load =
     return true;
   };
 
-export const loadPreset = (label: PresetLabel): PresetTask => inTurn('presets.readFailed', load(label));
+export const loadPreset = (label: PresetLabel): PresetTask => storageTask('presets.readFailed', load(label));
 
 /** A number that no preset has changes nothing. */
 export const loadProgram = (program: number): PresetTask =>
-  inTurn('presets.readFailed', async (dispatch) => {
+  storageTask('presets.readFailed', async (dispatch) => {
     const label =
       FACTORY_PRESETS[program - 1] ?? (await dispatch(relist())).find((preset) => preset.program === program);
     return dispatch(load(label));
@@ -43,7 +43,7 @@ export const loadProgram = (program: number): PresetTask =>
 
 /** Loads the next or the previous preset by number, and goes round at the ends. */
 export const stepPreset = (step: 1 | -1): PresetTask =>
-  inTurn('presets.readFailed', async (dispatch, getState) => {
+  storageTask('presets.readFailed', async (dispatch, getState) => {
     // On stage, a failing disk must not take the factory presets away too.
     const userPresets = await dispatch(relist()).catch(() => []);
     const order = [...FACTORY_PRESETS, ...sortBy(userPresets, 'program', 'createdAt', 'id')];

@@ -18,6 +18,9 @@ export interface Preset extends PresetSummary {
   values: ParameterValues;
 }
 
+/** A preset that has no ID yet. Its name and number are wishes, which give way if they are taken. */
+export type PresetDraft = Pick<Preset, 'name' | 'values'> & Partial<Pick<Preset, 'program' | 'createdAt'>>;
+
 const timeSchema = z.catch(
   z.pipe(
     z.coerce.date(),

@@ -5,7 +5,7 @@ import { parsePreset, stringifyPreset, type Preset } from './preset';
 
 const PREFIX = 'presets/';
 export const INDEX_KEY = `${PREFIX}index`;
-const RECORDS_PER_BATCH = 50;
+const RECORDS_PER_BATCH = 100;
 
 export type Reading = Preset | Unreadable | 'missing';
 
@@ -37,12 +37,14 @@ export async function readRecord(storage: KeyValueStorage, id: string): Promise<
   return readingOf(id, await storage.getMany([PREFIX + id]));
 }
 
-export function writeRecords(storage: KeyValueStorage, presets: readonly Preset[]): Promise<void> {
-  return storage.setMany(
-    Object.fromEntries(presets.map((preset) => [PREFIX + preset.id, stringifyPreset(preset)])),
-  );
+export async function writeRecords(storage: KeyValueStorage, presets: readonly Preset[]): Promise<void> {
+  for (const batch of chunk(presets, RECORDS_PER_BATCH)) {
+    await storage.setMany(
+      Object.fromEntries(batch.map((preset) => [PREFIX + preset.id, stringifyPreset(preset)])),
+    );
+  }
 }
 
-export function removeRecord(storage: KeyValueStorage, id: string): Promise<void> {
-  return storage.removeMany([PREFIX + id]);
+export function removeRecords(storage: KeyValueStorage, presets: readonly { id: string }[]): Promise<void> {
+  return storage.removeMany(presets.map(({ id }) => PREFIX + id));
 }

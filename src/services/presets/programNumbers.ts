@@ -1,4 +1,4 @@
-import { range, sortBy } from 'lodash-es';
+import { partition, range, sortBy } from 'lodash-es';
 import type { PresetSummary } from './preset';
 
 /** The numbers below this are kept for factory presets, so that a new one moves nobody's set list. */
@@ -21,7 +21,12 @@ export function numberPresets<Item extends Pick<PresetSummary, 'program'>>(
 
 /** Two windows that save at once choose the same number. Every window lets the older preset keep it. */
 export function withDistinctPrograms(presets: readonly PresetSummary[]): PresetSummary[] {
-  const numbered = presets.filter(({ program }) => program !== null);
-  const unnumbered = presets.filter(({ program }) => program === null);
+  const [numbered, unnumbered] = partition(presets, ({ program }) => program !== null);
   return [...numberPresets(sortBy(numbered, 'createdAt', 'id'), []), ...unnumbered];
+}
+
+/** The number that the list shows for a preset or, if it has none, one that has come free. */
+export function programAmong(listed: readonly PresetSummary[], id: string): number | null {
+  const [own, others] = partition(listed, (preset) => preset.id === id);
+  return numberPresets(own, others)[0]?.program ?? null;
 }

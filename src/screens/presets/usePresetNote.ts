@@ -1,0 +1,34 @@
+import { compact, memoize } from 'lodash-es';
+import { useTranslation } from 'react-i18next';
+import { GLOBAL_ROWS } from '../../services/patch/parameterTable';
+import { BANDS } from '../../services/patch/parameters';
+import { findFactoryPreset } from '../../services/presets/factoryPresets';
+import type { PresetSummary } from '../../services/presets/preset';
+
+const timeFormatOf = memoize(
+  (language: string) =>
+    new Intl.DateTimeFormat(language, {
+      year: 'numeric',
+      month: 'short',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: '2-digit',
+    }),
+);
+
+/** The line under a preset's name: when the user last changed it, or what marks a factory sound out. */
+export function usePresetNote({ id, updatedAt }: PresetSummary): string {
+  const { t, i18n } = useTranslation();
+  const values = findFactoryPreset(id)?.values;
+  if (!values) return timeFormatOf(i18n.language).format(new Date(updatedAt));
+  const speed = GLOBAL_ROWS.speedMode.choices[values.speedMode];
+  const amp = GLOBAL_ROWS['amp.type'].choices[values['amp.type']];
+  const bandTraits = (['velocityPct', 'panPct'] as const).filter((field) =>
+    BANDS.some((band) => values[`band${band}.${field}`] !== 0),
+  );
+  return [
+    ...compact([speed, amp]).map((choice) => t(`parameters.choices.${choice}`)),
+    ...(values.sync ? [t('parameters.fields.sync.label')] : []),
+    ...bandTraits.map((field) => t(`parameters.fields.${field}.label`)),
+  ].join(' · ');
+}
