@@ -1,0 +1,119 @@
+// Runs on the audio thread, as the AudioWorklet's module.
+import { decodeValue, decodeValues, encodeValues } from '../../patch/storedValues';
+import { METER_FLOOR_DB, REPORTS_PER_SECOND } from '../protocol';
+import { PARAMETER_LIST, type PerBand } from '../../patch/parameters';
+import { WasmEngine } from '../wasm/WasmEngine';
+import {
+  PROCESSOR_NAME,
+  type ProcessorCommand,
+  type ProcessorEvent,
+  type ProcessorOptions,
+} from './processorMessages';
+
+// TypeScript's DOM library leaves out the worklet's global scope.
+declare const sampleRate: number;
+declare const AudioWorkletProcessor: new () => { readonly port: MessagePort };
+declare function registerProcessor(name: string, processor: typeof EngineProcessor): void;
+
+const toDb = (peak: number) => Math.max(METER_FLOOR_DB, 20 * Math.log10(peak));
+
+function mapBands<From, To>(bands: PerBand<From>, convert: (item: From) => To): PerBand<To> {
+  return [convert(bands[0]), convert(bands[1]), convert(bands[2]), convert(bands[3])];
+}
+
+class EngineProcessor extends AudioWorkletProcessor {
+  private readonly engine: WasmEngine;
+  private isReporting = true;
+  private framesToReport = 0;
+
+  constructor({ processorOptions }: { processorOptions: ProcessorOptions }) {
+    super();
+    this.engine = new WasmEngine(new WebAssembly.Module(processorOptions.wasmBytes), sampleRate);
+    this.port.onmessage = ({ data }: MessageEvent<ProcessorCommand>) => this.obey(data);
+    this.emit({ type: 'prepared', latencyS: this.engine.latencyFrames / sampleRate });
+  }
+
+  process(inputs: Float32Array[][], outputs: Float32Array[][]): boolean {
+    const left = outputs[0]?.[0];
+    const right = outputs[0]?.[1];
+    if (!left || !right) return true;
+    // An input that nothing plays into has no channels.
+    this.engine.process(inputs[0]?.[0] ?? left.fill(0), inputs[0]?.[1] ?? right.fill(0), left, right);
+
+    this.framesToReport -= left.length;
+    if (this.framesToReport <= 0) {
+      this.framesToReport += sampleRate / REPORTS_PER_SECOND;
+      if (this.isReporting) this.report();
+    }
+    return true;
+  }
+
+  private obey(command: ProcessorCommand): void {
+    const { engine } = this;
+    switch (command.type) {
+      case 'setParam':
+        engine.setParameter(
+          command.id,
+          decodeValue(command.id, command.value) ?? engine.parameter(command.id),
+        );
+        break;
+      case 'setState':
+        engine.setParameters(decodeValues(command.values));
+        break;
+      case 'getState': {
+        const values = Object.fromEntries(PARAMETER_LIST.map(({ id }) => [id, engine.parameter(id)]));
+        this.emit({ type: 'state', values: encodeValues(values) });
+        break;
+      }
+      case 'setSolo':
+        engine.setSolo(command.bands);
+        break;
+      case 'setReporting':
+        this.isReporting = command.on;
+        // Drops the peaks of the unwatched time, which would light the clip lamp late.
+        engine.takeReadings();
+        break;
+      case 'setMidi':
+        engine.configureMidi(command.settings);
+        break;
+      case 'setMidiLearning':
+        engine.setMidiLearning(command.on);
+        break;
+      case 'midi':
+        this.obeyMidi(command.bytes);
+        break;
+      case 'reset':
+        engine.reset();
+    }
+  }
+
+  private obeyMidi(bytes: Uint8Array): void {
+    const outcome = this.engine.handleMidi(bytes);
+    if (outcome?.type === 'learned') this.emit({ type: 'midiLearned', controller: outcome.controller });
+    if (outcome?.type === 'program') this.emit({ type: 'programChange', program: outcome.program });
+    if (outcome?.type === 'parameter') {
+      this.engine.setParameter(outcome.id, outcome.value);
+      this.emit({ type: 'paramsChanged', values: encodeValues({ [outcome.id]: outcome.value }) });
+    }
+  }
+
+  private report(): void {
+    const { inputPeak, outputPeak, bandPeaks, rotors } = this.engine.takeReadings();
+    this.emit({
+      type: 'meters',
+      inputDb: toDb(inputPeak),
+      outputDb: toDb(outputPeak),
+      bandsDb: mapBands(bandPeaks, toDb),
+    });
+    this.emit({
+      type: 'rotors',
+      rotors: mapBands(rotors, ({ currentHz, phaseRad }) => ({ currentHz, phaseRad })),
+    });
+  }
+
+  private emit(event: ProcessorEvent): void {
+    this.port.postMessage(event);
+  }
+}
+
+registerProcessor(PROCESSOR_NAME, EngineProcessor);

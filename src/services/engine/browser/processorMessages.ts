@@ -1,0 +1,20 @@
+import type { EngineCommand, EngineEventOf } from '../protocol';
+
+export const PROCESSOR_NAME = 'gyrefold';
+
+export interface ProcessorOptions {
+  wasmBytes: ArrayBuffer;
+}
+
+type SoundCommandType =
+  'setParam' | 'setState' | 'getState' | 'setSolo' | 'setReporting' | 'setMidi' | 'setMidiLearning';
+
+/** The protocol's commands that reach the audio thread, and those that only the page's player sends. */
+export type ProcessorCommand =
+  | Extract<EngineCommand, { type: SoundCommandType }>
+  | { type: 'midi'; bytes: Uint8Array }
+  | { type: 'reset' };
+
+export type ProcessorEvent =
+  | EngineEventOf<'meters' | 'rotors' | 'state' | 'paramsChanged' | 'midiLearned' | 'programChange'>
+  | { type: 'prepared'; latencyS: number };
