@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { PanelText } from './PanelText';
+import { colors } from './theme';
+
+const THICKNESS = 7;
+const UNLIT_OPACITY = 0.2;
+
+interface Props {
+  label: string;
+  /** Says which meter this is, to a screen reader. */
+  name: string;
+  /** From 0 to 1, which is full scale. */
+  level: SharedValue<number>;
+  isClipping: SharedValue<boolean>;
+}
+
+export function Meter({ label, name, level, isClipping }: Props) {
+  const filling = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${Math.round((level.get() - 1) * 1000) / 10}%` }],
+  }));
+  const glowing = useAnimatedStyle(() => ({ opacity: isClipping.get() ? 1 : UNLIT_OPACITY }));
+  return (
+    <View role="img" aria-label={name} style={styles.meter}>
+      <PanelText variant="label" tone="quiet" style={styles.label}>
+        {label}
+      </PanelText>
+      <View style={styles.track}>
+        <Animated.View testID="level" style={[styles.bar, filling]} />
+      </View>
+      <Animated.View testID="clip light" style={[styles.light, glowing]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { width: 26 },
+  track: { flex: 1, overflow: 'hidden', borderRadius: THICKNESS / 2, backgroundColor: colors.ground },
+  bar: {
+    height: THICKNESS,
+    borderRadius: THICKNESS / 2,
+    backgroundColor: colors.text,
+    willChange: 'transform',
+  },
+  light: { width: THICKNESS, height: THICKNESS, borderRadius: THICKNESS / 2, backgroundColor: colors.danger },
+});

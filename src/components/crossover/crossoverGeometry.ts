@@ -1,0 +1,45 @@
+import { range } from 'lodash-es';
+
+const AXIS_LOW_HZ = 20;
+const AXIS_HIGH_HZ = 20_000;
+const CURVE_POINTS = 120;
+
+export const LABEL = { width: 62, height: 22, top: 6, gap: 2 };
+export const AXIS_HEIGHT = 18;
+
+/** Where a frequency lies along the axis, from 0 to 1. */
+export function axisShareOf(frequencyHz: number): number {
+  return Math.log(frequencyHz / AXIS_LOW_HZ) / Math.log(AXIS_HIGH_HZ / AXIS_LOW_HZ);
+}
+
+/** The Linkwitz-Riley response of the band between two splits. The outer bands lack one of them. */
+export function bandCurve(
+  lowHz: number | undefined,
+  highHz: number | undefined,
+  width: number,
+  height: number,
+) {
+  const points = range(CURVE_POINTS + 1).map((index) => {
+    const share = index / CURVE_POINTS;
+    const frequencyHz = AXIS_LOW_HZ * (AXIS_HIGH_HZ / AXIS_LOW_HZ) ** share;
+    const gain =
+      1 / (1 + ((lowHz ?? 0) / frequencyHz) ** 4) / (1 + (frequencyHz / (highHz ?? Infinity)) ** 4);
+    // One point of headroom keeps the top of the stroke inside the picture.
+    return `${Math.round(share * width * 10) / 10} ${Math.round((height - gain * (height - 1)) * 10) / 10}`;
+  });
+  return `M${points.join('L')}`;
+}
+
+/** The middles of the labels: as near their splits as they can be without overlapping or leaving the axis. */
+export function spreadLabels(splitXs: number[], width: number): number[] {
+  'worklet';
+  const pitch = LABEL.width + LABEL.gap;
+  return splitXs.map((_x, index) => {
+    // Where each label would put this one, if it stayed in place and pushed its neighbours aside.
+    const pushed = splitXs.map((x, other) => x + (index - other) * pitch);
+    const middle = (Math.max(...pushed.slice(0, index + 1)) + Math.min(...pushed.slice(index))) / 2;
+    const leftmost = (index + 0.5) * pitch;
+    const rightmost = width - (splitXs.length - index - 0.5) * pitch;
+    return Math.min(Math.max(middle, leftmost), rightmost);
+  });
+}

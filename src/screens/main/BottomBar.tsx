@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../components/theme';
+import { SpeedSwitch } from '../shared/SpeedSwitch';
+import { useOpenEntry } from './ControlArea';
+import { useMainLayout } from './MainLayout';
+import { MoreButton } from './more/MoreButton';
+
+/** The speed switch, pinned under the thumb. */
+export function BottomBar() {
+  const { margin, isNarrow, isSideways } = useMainLayout();
+  return (
+    <View style={[styles.bar, { padding: margin, paddingTop: space.s }]}>
+      <SpeedSwitch style={[styles.speed, isSideways && styles.low]} onLongPress={useOpenEntry('speedMode')} />
+      {isNarrow && <MoreButton />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: space.xs },
+  speed: { flex: 1, minHeight: 66 },
+  low: { minHeight: 50 },
+});
