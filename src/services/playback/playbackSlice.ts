@@ -5,8 +5,6 @@ import type { DeviceChoice, DeviceReport, EngineEventOf } from '../engine/protoc
 import { DEFAULT_SOURCE_CHOICE, type SourceChoice } from './sourceChoice';
 import type { AudioFile } from './StandaloneServices';
 
-export { DEFAULT_SOURCE_CHOICE };
-
 /** Why the sound stopped, or could not start. */
 export type PlaybackProblem =
   'routeChanged' | 'interrupted' | EngineEventOf<'inputError' | 'fileError'>['reason'];
@@ -68,8 +66,7 @@ function isRiskierRoute(before: DeviceReport, now: DeviceReport): boolean {
   if (now.feedbackRisk === 'none') return false;
   const differs = (side: 'input' | 'output') =>
     before[side] !== null && now[side] !== null && before[side].id !== now[side].id;
-  const wasSafe = before.feedbackRisk === 'none' && before.input !== null && now.input !== null;
-  return wasSafe || differs('input') || differs('output');
+  return before.feedbackRisk === 'none' || differs('input') || differs('output');
 }
 
 function chooseFile(state: PlaybackState, uri: string): void {
@@ -135,10 +132,13 @@ export const playbackSlice = createSlice({
 
     microphoneAnswered(state, { payload }: PayloadAction<'granted' | 'denied' | 'unavailable'>) {
       if (state.transport !== 'askingForMicrophone') return;
-      if (payload === 'granted') state.transport = 'playing';
-      else stop(state, payload);
-      if (payload === 'granted') settleMonitor(state);
-      else distrustRoute(state);
+      if (payload === 'granted') {
+        state.transport = 'playing';
+        settleMonitor(state);
+      } else {
+        stop(state, payload);
+        distrustRoute(state);
+      }
     },
     inputFailed(state, { payload }: PayloadAction<EngineEventOf<'inputError'>>) {
       if (state.choice.sourceType !== 'input') return;
@@ -146,7 +146,7 @@ export const playbackSlice = createSlice({
       distrustRoute(state);
     },
     devicesReported(state, { payload: { report } }: PayloadAction<EngineEventOf<'devices'>>) {
-      if (state.report && isRiskierRoute(state.report, report)) muteMonitor(state, { unlessSafe: false });
+      if (state.report && isRiskierRoute(state.report, report)) distrustRoute(state);
       state.report = report;
       settleMonitor(state);
     },
