@@ -114,5 +114,6 @@ export async function resetEngine(engine: AudioEngine): Promise<void> {
 /** Rejects with what the engine got wrong. */
 export async function runContractCase(name: string, engine: AudioEngine, fixtures: ContractFixtures) {
   await resetEngine(engine);
-  await CASES[name](engine, fixtures).finally(engine.stop);
+  const runCase = () => CASES[name](engine, fixtures).finally(engine.stop);
+  checkEqual(await eventsDuring(engine, 'failed', runCase), []);
 }
