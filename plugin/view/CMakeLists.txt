@@ -24,11 +24,13 @@ if(CMAKE_SYSTEM_NAME STREQUAL "Linux")
     linux/program/FileChooser.cpp linux/program/main.cpp linux/program/PageView.cpp linux/program/PlugWindow.cpp)
   target_link_libraries(gyrefold-view PRIVATE gyrefold_page PkgConfig::WebKit)
   gyrefold_compile_as_one(gyrefold-view)
+  install(TARGETS gyrefold-view DESTINATION . COMPONENT products)
 else()
   target_sources(gyrefold_view PRIVATE juce/JuceWebView.cpp)
   target_link_libraries(gyrefold_view PRIVATE gyrefold_page)
 endif()
 gyrefold_compile_as_one(gyrefold_view)
+gyrefold_optimise(gyrefold_view 1)
 
 # Keeps a copy of the view program beside a product's binary, where `gyrefold_view` looks for it.
 function(gyrefold_ship_view product)

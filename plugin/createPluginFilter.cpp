@@ -1,0 +1,3 @@
+#include "processor/Processor.h"
+
+juce::AudioProcessor* JUCE_CALLTYPE createPluginFilter() { return new gyrefold::Processor(); }
