@@ -16,10 +16,11 @@ gyrefold_optimise(gyrefold_plugin 2)
 # Hosts find a project's plugin by these names and codes, so none may ever change.
 set(lv2_uri urn:gyrefold:rotary)
 if(IOS)
-  set(sandbox APP_GROUPS_ENABLED TRUE APP_GROUP_IDS group.app.gyrefold)
+  # JUCE names the extension as a child of this, which must be the phone app's own ID.
+  set(bundle BUNDLE_ID app.gyrefold APP_GROUPS_ENABLED TRUE APP_GROUP_IDS group.app.gyrefold)
 else()
   # WKWebView draws nothing in a sandbox without the client right, even for a page that is built in.
-  set(sandbox APP_SANDBOX_OPTIONS
+  set(bundle BUNDLE_ID app.gyrefold.plugin APP_SANDBOX_OPTIONS
     com.apple.security.files.user-selected.read-write com.apple.security.network.client)
 endif()
 # JUCE builds those of the formats that the platform has.
@@ -28,7 +29,6 @@ juce_add_plugin(Gyrefold
   PRODUCT_NAME Gyrefold
   COMPANY_NAME Gyrefold
   DESCRIPTION "Four-band rotary modulation"
-  BUNDLE_ID app.gyrefold.plugin
   PLUGIN_MANUFACTURER_CODE Gyre
   PLUGIN_CODE Rot4
   LV2URI ${lv2_uri}
@@ -36,9 +36,11 @@ juce_add_plugin(Gyrefold
   AU_MAIN_TYPE kAudioUnitType_MusicEffect
   NEEDS_MIDI_INPUT TRUE
   EDITOR_WANTS_KEYBOARD_FOCUS TRUE
-  ${sandbox})
+  ${bundle})
 target_sources(Gyrefold PRIVATE createPluginFilter.cpp)
 gyrefold_warn_about(createPluginFilter.cpp)
+# Debian's JUCE ignores LV2URI, and the plugin would not load.
+target_compile_definitions(Gyrefold PUBLIC JucePlugin_LV2URI="${lv2_uri}")
 
 # JUCE 8 links its modules here, and would compile them all a second time.
 get_target_property(libraries Gyrefold LINK_LIBRARIES)
@@ -56,12 +58,3 @@ foreach(format IN ITEMS VST3 LV2 AU)
       DESTINATION . USE_SOURCE_PERMISSIONS COMPONENT products)
   endif()
 endforeach()
-
-if(TARGET Gyrefold_LV2)
-  # Debian's JUCE ignores LV2URI, and the plugin would not load.
-  target_compile_definitions(Gyrefold_LV2 PRIVATE JucePlugin_LV2URI="${lv2_uri}")
-endif()
-if(TARGET Gyrefold_AUv3)
-  # An extension's identifier must begin with that of the app that holds it.
-  set_property(TARGET Gyrefold_AUv3 PROPERTY XCODE_ATTRIBUTE_PRODUCT_BUNDLE_IDENTIFIER app.gyrefold.auv3)
-endif()

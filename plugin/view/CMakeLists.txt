@@ -37,9 +37,9 @@ function(gyrefold_ship_view product)
   if(NOT TARGET gyrefold-view)
     return()
   endif()
-  add_custom_target(${product}_view
-    COMMAND "${CMAKE_COMMAND}" -E copy_if_different
-      $<TARGET_FILE:gyrefold-view> $<TARGET_FILE_DIR:${product}>/gyrefold-view
+  add_dependencies(${product} gyrefold-view)
+  set_property(TARGET ${product} APPEND PROPERTY LINK_DEPENDS $<TARGET_FILE:gyrefold-view>)
+  add_custom_command(TARGET ${product} POST_BUILD
+    COMMAND "${CMAKE_COMMAND}" -E copy $<TARGET_FILE:gyrefold-view> $<TARGET_FILE_DIR:${product}>
     VERBATIM)
-  add_dependencies(${product} ${product}_view)
 endfunction()
