@@ -38,7 +38,7 @@ export const KnobDial = memo(function KnobDial({ size, color, position, origin }
   });
 
   return (
-    <Svg width={size} height={size} viewBox="-26 -26 52 52" fill="none" strokeLinecap="round" aria-hidden>
+    <Svg width={size} height={size} viewBox="-26 -27.5 52 52" fill="none" strokeLinecap="round" aria-hidden>
       <Defs>
         <LinearGradient id={capId} x2={0} y2={1}>
           <Stop offset={0} stopColor={CAP.top} />

@@ -36,7 +36,7 @@ export function CrossoverDisplay({ splits, meters, style }: Props) {
   });
   const regions = BANDS.map((band) => ({
     band,
-    curve: bandCurve(splits[band - 2]?.value, splits[band - 1]?.value, width, height),
+    curve: bandCurve(width, height, splits[band - 2]?.value, splits[band - 1]?.value),
   }));
 
   return (

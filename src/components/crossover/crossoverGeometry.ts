@@ -2,7 +2,7 @@ import { range } from 'lodash-es';
 
 const AXIS_LOW_HZ = 20;
 const AXIS_HIGH_HZ = 20_000;
-const CURVE_POINTS = 120;
+const CURVE_POINTS = 64;
 
 export const LABEL = { width: 62, height: 22, top: 6, gap: 2 };
 export const AXIS_HEIGHT = 18;
@@ -13,19 +13,15 @@ export function axisShareOf(frequencyHz: number): number {
 }
 
 /** The Linkwitz-Riley response of the band between two splits. The outer bands lack one of them. */
-export function bandCurve(
-  lowHz: number | undefined,
-  highHz: number | undefined,
-  width: number,
-  height: number,
-) {
+export function bandCurve(width: number, height: number, lowHz = 0, highHz = Infinity): string {
+  // Two octaves past its split a band is 48 dB down, and its curve has met the axis.
+  const fromHz = Math.max(AXIS_LOW_HZ, lowHz / 4);
+  const toHz = Math.min(AXIS_HIGH_HZ, highHz * 4);
   const points = range(CURVE_POINTS + 1).map((index) => {
-    const share = index / CURVE_POINTS;
-    const frequencyHz = AXIS_LOW_HZ * (AXIS_HIGH_HZ / AXIS_LOW_HZ) ** share;
-    const gain =
-      1 / (1 + ((lowHz ?? 0) / frequencyHz) ** 4) / (1 + (frequencyHz / (highHz ?? Infinity)) ** 4);
+    const frequencyHz = fromHz * (toHz / fromHz) ** (index / CURVE_POINTS);
+    const gain = 1 / (1 + (lowHz / frequencyHz) ** 4) / (1 + (frequencyHz / highHz) ** 4);
     // One point of headroom keeps the top of the stroke inside the picture.
-    return `${Math.round(share * width * 10) / 10} ${Math.round((height - gain * (height - 1)) * 10) / 10}`;
+    return `${(width * axisShareOf(frequencyHz)).toFixed(1)} ${(height - gain * (height - 1)).toFixed(1)}`;
   });
   return `M${points.join('L')}`;
 }

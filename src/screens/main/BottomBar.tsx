@@ -7,10 +7,14 @@ import { MoreButton } from './more/MoreButton';
 
 /** The speed switch, pinned under the thumb. */
 export function BottomBar() {
-  const { margin, isNarrow, isSideways } = useMainLayout();
+  const { margin, switchFontSize, isNarrow, isSideways } = useMainLayout();
   return (
     <View style={[styles.bar, { padding: margin, paddingTop: space.s }]}>
-      <SpeedSwitch style={[styles.speed, isSideways && styles.low]} onLongPress={useOpenEntry('speedMode')} />
+      <SpeedSwitch
+        fontSize={switchFontSize}
+        style={[styles.speed, isSideways && styles.low]}
+        onLongPress={useOpenEntry('speedMode')}
+      />
       {isNarrow && <MoreButton />}
     </View>
   );

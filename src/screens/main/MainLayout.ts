@@ -1,8 +1,9 @@
 import { clamp } from 'lodash-es';
 import { createContext, use } from 'react';
 
-/** The window that the wide arrangement is drawn for. A larger one enlarges it in steps. */
-const DESIGN = { width: 1280, height: 800 };
+// The windows that the row and the grid are drawn for. A larger one enlarges them in steps.
+const WIDE = { width: 1280, height: 800 };
+const TALL = { width: 800, height: 1180 };
 const ZOOM_STEP = 0.25;
 
 export interface MainLayout {
@@ -17,6 +18,7 @@ export interface MainLayout {
   zoom: number;
   margin: number;
   gap: number;
+  switchFontSize: number;
   knobSize: number;
   bandKnobSize: number;
   rotorSize: number;
@@ -33,7 +35,8 @@ const fit = (smallest: number, largest: number, ...room: number[]) =>
 
 /** Each size is what remains of the window once the words and the other controls have their share. */
 export function mainLayout(windowWidth: number, windowHeight: number): MainLayout {
-  const fullZoom = Math.min(windowWidth / DESIGN.width, windowHeight / DESIGN.height);
+  const design = windowHeight > windowWidth ? TALL : WIDE;
+  const fullZoom = Math.min(windowWidth / design.width, windowHeight / design.height);
   const zoom = Math.max(1, Math.floor(fullZoom / ZOOM_STEP) * ZOOM_STEP);
   const width = windowWidth / zoom;
   const height = windowHeight / zoom;
@@ -48,6 +51,7 @@ export function mainLayout(windowWidth: number, windowHeight: number): MainLayou
     zoom,
     margin: isAiry ? 20 : 10,
     gap: isAiry ? 12 : 7,
+    switchFontSize: fit(16, 22, width / 19),
   };
 
   if (bands === 'row') {
@@ -81,6 +85,6 @@ export function mainLayout(windowWidth: number, windowHeight: number): MainLayou
   };
 }
 
-export const MainLayoutContext = createContext(mainLayout(DESIGN.width, DESIGN.height));
+export const MainLayoutContext = createContext(mainLayout(WIDE.width, WIDE.height));
 
 export const useMainLayout = () => use(MainLayoutContext);

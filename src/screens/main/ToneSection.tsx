@@ -10,17 +10,18 @@ import { useOpenEntry } from './ControlArea';
 import { useMainLayout } from './MainLayout';
 import { ParameterKnob } from './ParameterKnob';
 
-const SEGMENT_WIDTH = { min: 52, max: 120 };
-const KNOB_WIDTH = { min: 56, max: 88 };
+const NARROWEST_CELL = 53;
+const WIDEST_SEGMENT = 120;
 
 /** The Amp or the Room: a title, one choice and its knobs, which go below where they do not fit beside. */
 export function ToneSection({ choiceId, knobIds }: { choiceId: ChoiceId; knobIds: readonly ParameterId[] }) {
-  const { bands, isRoomy, knobSize } = useMainLayout();
+  const { bands, isRoomy, isNarrow, knobSize } = useMainLayout();
   const choice = useChoice(choiceId);
   const isWide = bands === 'row';
-  const times = (count: number, { min, max }: typeof KNOB_WIDTH) => ({
-    minWidth: count * min,
-    maxWidth: count * max,
+  const widthOf = (cells: readonly unknown[], widestCell: number) => ({
+    minWidth: cells.length * NARROWEST_CELL,
+    maxWidth: isNarrow ? undefined : cells.length * widestCell,
+    flexGrow: cells.length,
   });
   return (
     <Panel style={[styles.section, isRoomy && (isWide ? styles.wide : styles.shared)]}>
@@ -37,10 +38,10 @@ export function ToneSection({ choiceId, knobIds }: { choiceId: ChoiceId; knobIds
           {...choice}
           onLongPress={useOpenEntry(choiceId)}
           labelStyle={styles.segmentLabel}
-          style={[isWide && styles.grow, times(choice.options.length, SEGMENT_WIDTH)]}
+          style={widthOf(choice.options, WIDEST_SEGMENT)}
         />
       </View>
-      <View style={[styles.knobs, times(knobIds.length, KNOB_WIDTH), { flexGrow: knobIds.length / 4 }]}>
+      <View style={[styles.knobs, widthOf(knobIds, knobSize + 2 * space.l)]}>
         {knobIds.map((id) => (
           <ParameterKnob key={id} id={id} size={knobSize} />
         ))}
@@ -55,15 +56,20 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    gap: space.s,
+    rowGap: space.s,
     paddingVertical: 6,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 2,
   },
   shared: { flexGrow: 1 },
   wide: { flex: 1, paddingVertical: 10, paddingHorizontal: space.s },
-  choice: { flexGrow: 1, gap: 2, paddingHorizontal: space.s },
-  wideChoice: { flexDirection: 'row', alignItems: 'center', gap: space.xl, paddingLeft: space.m },
-  grow: { flex: 1 },
+  choice: { flexGrow: 3, gap: 2, paddingHorizontal: space.s },
+  wideChoice: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xl,
+    paddingLeft: space.m,
+  },
   segmentLabel: { fontSize: 13 },
-  knobs: { flexDirection: 'row', flexBasis: 0 },
+  knobs: { flexDirection: 'row' },
 });
