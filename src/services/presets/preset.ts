@@ -23,8 +23,8 @@ export type PresetDraft = Pick<Preset, 'name' | 'values'> & Partial<Pick<Preset,
 
 const timeSchema = z.catch(
   z.pipe(
-    z.coerce.date(),
-    z.transform((date) => date.toISOString()),
+    z.iso.datetime({ offset: true }),
+    z.transform((time) => new Date(time).toISOString()),
   ),
   new Date(0).toISOString(),
 );

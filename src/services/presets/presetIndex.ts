@@ -26,7 +26,7 @@ const entriesSchema = z.array(
     name: z.string(),
     program: z.nullable(z.number()),
     createdAt: z.string(),
-    updatedAt: z.string(),
+    updatedAt: z.iso.datetime(),
   }),
 );
 
