@@ -4,12 +4,11 @@
 #include <string_view>
 
 #include "control/ParameterLink.h"
+#include "control/ReportRate.h"
 #include "control/Requests.h"
 #include "control/SharedEngine.h"
 
 namespace gyrefold {
-
-inline constexpr int kReportsPerSecond = 30;
 
 /// Speaks the protocol of src/services/engine/protocol.ts for every native shell, on one thread.
 class Dispatcher {

@@ -118,7 +118,8 @@ void moveFile(const fs::path& source, const fs::path& destination) {
   fs::remove(source);
 }
 
-TemporaryFile::TemporaryFile(const fs::path& folder) : path_(folder / uniqueFileName(".tmp")) {}
+TemporaryFile::TemporaryFile(const fs::path& folder, std::string_view extension)
+    : path_(folder / uniqueFileName(extension)) {}
 
 TemporaryFile::~TemporaryFile() {
   std::error_code ignored;

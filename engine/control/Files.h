@@ -36,7 +36,7 @@ void moveFile(const std::filesystem::path& source, const std::filesystem::path& 
 /// A new name in a folder. Whatever still has that name at the end is removed.
 class TemporaryFile {
  public:
-  explicit TemporaryFile(const std::filesystem::path& folder);
+  explicit TemporaryFile(const std::filesystem::path& folder, std::string_view extension = ".tmp");
   ~TemporaryFile();
   TemporaryFile(const TemporaryFile&) = delete;
   TemporaryFile& operator=(const TemporaryFile&) = delete;

@@ -44,7 +44,7 @@ class SharedEngine {
     for (const auto& event : events) {
       const auto position = static_cast<std::size_t>(std::max(0, event.samplePosition));
       frame = render(block, frame, std::clamp(position, frame, block.frameCount));
-      handleMidi({event.data, static_cast<std::size_t>(event.numBytes)}, moved);
+      handleMidi({&event.data[0], static_cast<std::size_t>(event.numBytes)}, moved);
     }
     render(block, frame, block.frameCount);
     postReadings(block.frameCount);
