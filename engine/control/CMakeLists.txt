@@ -20,4 +20,5 @@ gyrefold_add_library(gyrefold_control
   SharedParameters.cpp
   StoredForms.cpp)
 target_link_libraries(gyrefold_control PUBLIC gyrefold_dsp gyrefold_midi nlohmann_json::nlohmann_json)
-gyrefold_optimise(gyrefold_control 1)
+gyrefold_compile_as_one(gyrefold_control)
+gyrefold_optimise(gyrefold_control 2)

@@ -23,6 +23,11 @@ void SharedEngine::prepare(double sampleRateHz) {
   framesPerReading_ = static_cast<std::size_t>(sampleRateHz / kReadingsPerSecond);
 }
 
+void SharedEngine::reset() noexcept {
+  engine_.reset();
+  mapper_.reset();
+}
+
 void SharedEngine::setTransport(const HostTransport& transport) noexcept {
   engine_.setTransport(transport);
   hostTempoBpm_.store(static_cast<float>(transport.tempoBpm.value_or(0.0)), std::memory_order_relaxed);

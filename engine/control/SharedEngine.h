@@ -30,7 +30,7 @@ class SharedEngine {
   // For the audio thread, or for any one thread while that is at rest.
 
   void prepare(double sampleRateHz);
-  void reset() noexcept { engine_.reset(); }
+  void reset() noexcept;
   [[nodiscard]] std::size_t latencyFrames() const noexcept { return engine_.latencyFrames(); }
   void setTransport(const HostTransport& transport) noexcept;
 

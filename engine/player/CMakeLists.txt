@@ -31,3 +31,4 @@ gyrefold_add_library(gyrefold_player
 target_link_libraries(gyrefold_player
   PUBLIC gyrefold_control gyrefold_juce_audio
   PRIVATE gyrefold_bounce gyrefold_demo_loops)
+gyrefold_compile_as_one(gyrefold_player)

@@ -5,15 +5,13 @@
 #include <functional>
 #include <string>
 
-namespace juce {
-class AudioFormatManager;
-}
+#include "player/files/Decoder.h"
 
 namespace gyrefold {
 
 enum class FeedbackRisk : std::uint8_t { likely, unknown, none };
 
-/// What the desktop app or the phone hands the player. All are called on JUCE's message thread.
+/// What the desktop app or the phone hands the player. Calls come on JUCE's message thread, but for one.
 struct PlayerPlatform {
   /// Takes each event, as JSON.
   std::function<void(std::string)> emit;
@@ -26,9 +24,9 @@ struct PlayerPlatform {
 
   std::function<FeedbackRisk()> feedbackRisk = [] { return FeedbackRisk::unknown; };
 
-  /// Registers more formats. They get the files that are none of WAV, AIFF, FLAC, Ogg Vorbis and MP3,
-  /// as a `juce::FileInputStream`, and their readers are used on other threads, one at a time.
-  std::function<void(juce::AudioFormatManager&)> addFormats = [](juce::AudioFormatManager&) {};
+  /// Gets the files that JUCE cannot decode on this system, on background threads. Null if it cannot either.
+  std::function<std::unique_ptr<Decoder>(const std::filesystem::path&)> openOtherFormat =
+      [](const std::filesystem::path&) { return nullptr; };
 
   /// Follows each opening of the device, when JUCE has just set up the system's audio session its own way.
   std::function<void(bool withInput)> deviceOpened = [](bool) {};

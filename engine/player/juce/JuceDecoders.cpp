@@ -152,31 +152,35 @@ std::unique_ptr<Decoder> openMp3(const std::filesystem::path& path) {
   return layout ? std::make_unique<Mp3Decoder>(path, *layout) : nullptr;
 }
 
-std::unique_ptr<Decoder> openFile(const std::filesystem::path& path,
-                                  juce::AudioFormatManager& platformFormats) {
-  if (!std::filesystem::is_regular_file(path)) throw std::runtime_error("The file is gone.");
-  // FLAC comes late, because its decoder searches a whole file before it gives up.
-  for (const auto open : {openUncompressed<juce::WavAudioFormat>, openUncompressed<juce::AiffAudioFormat>,
-                          openMp3, openVorbis, openFlac}) {
-    if (auto decoder = open(path)) return decoder;
-  }
-  Reader reader(platformFormats.getNumKnownFormats() == 0
-                    ? nullptr
-                    : platformFormats.createReaderFor(std::make_unique<WatchedFile>(path)));
-  if (!reader) throw std::runtime_error("The file is not audio of a known kind.");
-  return std::make_unique<JuceDecoder>(std::move(reader));
+/// M4A and more, where JUCE wraps the system's own decoders.
+std::unique_ptr<Decoder> openWithSystem([[maybe_unused]] const std::filesystem::path& path) {
+#if JUCE_MAC || JUCE_IOS
+  Reader reader = readerOf<juce::CoreAudioFormat>(std::make_unique<WatchedFile>(path));
+  if (reader) return std::make_unique<JuceDecoder>(std::move(reader));
+#endif
+  return nullptr;
+}
+
+std::unique_ptr<Decoder> openDemoLoop(std::string_view bytes) {
+  auto stream = std::make_unique<juce::MemoryInputStream>(bytes.data(), bytes.size(), false);
+  return std::make_unique<JuceDecoder>(readerOf<juce::FlacAudioFormat>(std::move(stream)));
 }
 
 }  // namespace
 
 OpenDecoder makeJuceDecoders(const PlayerPlatform& platform) {
-  const auto platformFormats = std::make_shared<juce::AudioFormatManager>();
-  platform.addFormats(*platformFormats);
-  return [platformFormats](const std::string& uri) -> std::unique_ptr<Decoder> {
-    const std::string_view loop = demoLoopBytes(uri);
-    if (loop.empty()) return openFile(fileOfUri(uri), *platformFormats);
-    return std::make_unique<JuceDecoder>(readerOf<juce::FlacAudioFormat>(
-        std::make_unique<juce::MemoryInputStream>(loop.data(), loop.size(), false)));
+  return [openOtherFormat = platform.openOtherFormat](const std::string& uri) {
+    if (const std::string_view loop = demoLoopBytes(uri); !loop.empty()) return openDemoLoop(loop);
+
+    const std::filesystem::path path = fileOfUri(uri);
+    if (!std::filesystem::is_regular_file(path)) throw std::runtime_error("The file is gone.");
+    // FLAC comes late, because its decoder searches a whole file before it gives up.
+    for (const auto open : {openUncompressed<juce::WavAudioFormat>, openUncompressed<juce::AiffAudioFormat>,
+                            openMp3, openVorbis, openFlac, openWithSystem}) {
+      if (auto decoder = open(path)) return decoder;
+    }
+    if (auto decoder = openOtherFormat(path)) return decoder;
+    throw std::runtime_error("The file is not audio of a known kind.");
   };
 }
 
