@@ -9,6 +9,8 @@
 
 namespace gyrefold {
 
+inline constexpr std::size_t kMostChannels = 32;
+
 /// Surround channels come in WAV's order in every format but Ogg Vorbis.
 enum class ChannelOrder : std::uint8_t { wav, vorbis };
 

@@ -8,7 +8,6 @@ namespace gyrefold {
 namespace {
 
 constexpr std::size_t kChunkFrames = 4096;
-constexpr std::size_t kMostChannels = 32;
 constexpr double kLowestRateHz = 4000.0;
 constexpr double kHighestRateHz = 768000.0;
 

@@ -119,7 +119,6 @@ class Mp3Decoder final : public Decoder {
 /// Null unless the file is in this uncompressed format, with whole bytes a sample.
 template <typename Format>
 std::unique_ptr<Decoder> openUncompressed(const std::filesystem::path& path) {
-  constexpr unsigned kMostChannels = 256;  // With many more, JUCE's reader never returns.
   Reader reader = readerOf<Format>(std::make_unique<WatchedFile>(path));
   if (!reader || reader->numChannels > kMostChannels) return nullptr;
   if (reader->bitsPerSample == 0 || reader->bitsPerSample > 32 || reader->bitsPerSample % 8 != 0)
