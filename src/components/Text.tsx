@@ -8,9 +8,10 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props) {
-  return <NativeText style={[styles.figures, variants[variant], tones[tone], style]} {...rest} />;
+  return <NativeText style={[styles.base, variants[variant], tones[tone], style]} {...rest} />;
 }
 
 const variants = StyleSheet.create(typography);
 const tones = StyleSheet.create(mapValues(colors, (color) => ({ color })));
-const styles = StyleSheet.create({ figures: { fontVariant: ['tabular-nums'] } });
+// Without a minimum width, a browser lets one long word push its row off the screen.
+const styles = StyleSheet.create({ base: { minWidth: 0, fontVariant: ['tabular-nums'] } });

@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     ...typography.item,
     flex: 1,
     minWidth: 0,
+    paddingRight: space.s,
     minHeight: TOUCH_TARGET,
     color: colors.text,
     outlineStyle: 'solid',

@@ -32,5 +32,5 @@ const STYLE = `
 export function chapterPage(language: Language, title: string, body: string): string {
   return `<!doctype html><html lang="${language}"><head><meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
-    <title>${escape(title)}</title><style>${STYLE}</style></head><body>${body}</body></html>`;
+    <title>${escape(title)}</title><style>${STYLE}</style></head><body><main>${body}</main></body></html>`;
 }

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { READING_WIDTH, space } from '../../components/theme';
+import { READING_WIDTH, space, TOUCH_TARGET } from '../../components/theme';
 import { connectionRequested } from '../../services/engine/connectionSlice';
 import { noticeDismissed, type Notice } from '../../services/notices/noticesSlice';
 import { useAppDispatch, useAppSelector } from '../../services/store/hooks';
@@ -13,13 +13,18 @@ const INFO_SHOWN_MS = 5000;
 /** The news that matters on whichever screen is open. */
 export function AppBanners() {
   const notices = useAppSelector((state) => state.notices);
+  const bannersOf = (tone: Notice['tone']) =>
+    notices
+      .filter((notice) => notice.tone === tone)
+      .map((notice) => <NoticeBanner key={notice.messageKey} notice={notice} />);
   return (
     <View style={styles.column}>
       <EngineBanner />
       <PlaybackBanner />
-      {notices.map((notice) => (
-        <NoticeBanner key={notice.messageKey} notice={notice} />
-      ))}
+      {bannersOf('error')}
+      <View>
+        <View style={styles.floating}>{bannersOf('info')}</View>
+      </View>
     </View>
   );
 }
@@ -56,5 +61,13 @@ function NoticeBanner({ notice }: { notice: Notice }) {
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', paddingHorizontal: space.m },
+  column: {
+    zIndex: 1,
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: space.m,
+  },
+  // News that leaves by itself floats under the title bar, or the screen would jump beneath a finger.
+  floating: { position: 'absolute', top: TOUCH_TARGET + space.m, width: '100%' },
 });

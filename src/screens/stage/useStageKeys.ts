@@ -37,6 +37,6 @@ export function useStageKeys(): void {
       const action = withCommand ? undefined : actionOfKey[key];
       action?.();
       return action !== undefined;
-    });
+    }, Object.keys(actionOfKey));
   }, [keyboard, navigation, standalone, store]);
 }

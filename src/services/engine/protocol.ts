@@ -44,6 +44,7 @@ export interface DeviceReport {
   output: Device | null;
   inputs: Device[];
   outputs: Device[];
+  /** 0, like the latency, until a native shell has opened its device. */
   sampleRateHz: number;
   latencyMs: number;
   bufferFrames: number | null;
@@ -101,7 +102,7 @@ export type EngineEvent =
   | { type: 'inputError'; reason: 'denied' | 'unavailable' }
   | { type: 'fileLoaded'; uri: string; durationS: number }
   // The shell stays silent until it is given another source.
-  | { type: 'fileError'; uri: string; reason: 'unplayable' | 'tooLarge' }
+  | { type: 'fileError'; uri: string; reason: 'unplayable' | 'tooLarge' | 'tooLong' }
   | ({ type: 'midiDevices' } & MidiDevices)
   | { type: 'midiLearned'; controller: number }
   | { type: 'programChange'; program: number }

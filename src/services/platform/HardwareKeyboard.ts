@@ -8,6 +8,9 @@ export interface KeyPress {
 
 /** Keyboards and page-turner pedals. Typing into a text field and auto-repeat are not reported. */
 export interface HardwareKeyboard {
-  /** The listener says whether it used the press. Returns the function that removes it. */
-  onKeyPress: (listener: (press: KeyPress) => boolean) => () => void;
+  /**
+   * The listener says whether it used the press. A phone would learn that too late, so it keeps
+   * `reservedKeys` from the system instead. Returns the function that removes the listener.
+   */
+  onKeyPress: (listener: (press: KeyPress) => boolean, reservedKeys?: readonly string[]) => () => void;
 }
