@@ -39,7 +39,7 @@ function installTap() {
   };
 
   window.outputTap = {
-    state: () => context?.state,
+    context: () => context,
     async drain() {
       if (!port || context.state === 'closed') return { sampleRateHz: NaN, sides: ['', ''] };
       port.postMessage('drain');
@@ -87,6 +87,7 @@ export async function listen(page) {
     record: (seconds) => take().then(() => take(seconds)),
     untilSounding: () => expect.poll(isSounding, { intervals: [100] }).toBe(true),
     /** Until the audio thread does no work at all. */
-    untilAtRest: () => expect.poll(() => page.evaluate(() => window.outputTap.state())).toBe('suspended'),
+    untilAtRest: () =>
+      expect.poll(() => page.evaluate(() => window.outputTap.context()?.state)).toBe('suspended'),
   };
 }

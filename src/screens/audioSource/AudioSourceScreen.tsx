@@ -30,7 +30,7 @@ function PlayButton() {
     <Button
       kind="primary"
       icon={action}
-      label={t(`source.${action}`)}
+      label={t(`main.${action}`)}
       onPress={togglePlay}
       style={styles.play}
     />

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { Meter } from '../../components/Meter';
 import { Section } from '../../components/Section';
 import { SelectRow } from '../../components/SelectRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { INPUT_CHANNELS } from '../../services/engine/protocol';
 import { devicesChosen, monitorSwitched } from '../../services/playback/playbackSlice';
 import { useAppDispatch, useAppSelector } from '../../services/store/hooks';
+import { LiveScope, useLive } from '../shared/LiveScope';
 
 export function InputSection() {
   const { t } = useTranslation();
@@ -22,6 +24,11 @@ export function InputSection() {
         disabled={!isLive}
         onChange={(isOn) => dispatch(monitorSwitched(isOn))}
       />
+      {isLive && (
+        <LiveScope>
+          <InputMeter />
+        </LiveScope>
+      )}
       {isLive && feedbackRisk !== 'none' && (
         <Banner tone="warning" message={t(`source.feedback.${feedbackRisk}`)} />
       )}
@@ -36,5 +43,18 @@ export function InputSection() {
         onChange={(inputChannels) => dispatch(devicesChosen({ inputChannels }))}
       />
     </Section>
+  );
+}
+
+function InputMeter() {
+  const { t } = useTranslation();
+  const { level, isClipping } = useLive().input;
+  return (
+    <Meter
+      label={t('main.meters.input.label')}
+      name={t('main.meters.input.name')}
+      level={level}
+      isClipping={isClipping}
+    />
   );
 }

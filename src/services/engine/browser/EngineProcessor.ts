@@ -17,6 +17,9 @@ declare function registerProcessor(name: string, processor: typeof EngineProcess
 
 const toDb = (peak: number) => Math.max(METER_FLOOR_DB, 20 * Math.log10(peak));
 
+/** The engine holds 32-bit floats, in which 0.8 is 0.800000012. */
+const asTyped = (value: number) => Number(value.toPrecision(7));
+
 function mapBands<From, To>(bands: PerBand<From>, convert: (item: From) => To): PerBand<To> {
   return [convert(bands[0]), convert(bands[1]), convert(bands[2]), convert(bands[3])];
 }
@@ -61,7 +64,9 @@ class EngineProcessor extends AudioWorkletProcessor {
         engine.setParameters(decodeValues(command.values));
         break;
       case 'getState': {
-        const values = Object.fromEntries(PARAMETER_LIST.map(({ id }) => [id, engine.parameter(id)]));
+        const values = Object.fromEntries(
+          PARAMETER_LIST.map(({ id }) => [id, asTyped(engine.parameter(id))]),
+        );
         this.emit({ type: 'state', values: encodeValues(values) });
         break;
       }

@@ -1,5 +1,5 @@
 import type { EngineEventOf } from '../../engine/protocol';
-import { decodeAudioFile } from './decodeAudioFile';
+import { decodeLoop } from './decodeAudioFile';
 import { FileTooLargeError } from './inspectAudioFile';
 import type { Feed, Source } from './Source';
 
@@ -13,7 +13,7 @@ export class LoopedFile implements Source {
     private readonly context: AudioContext,
     readonly uri: string,
   ) {
-    this.outcome = decodeAudioFile(uri, context.sampleRate).then(
+    this.outcome = decodeLoop(uri, context.sampleRate).then(
       (buffer) => {
         this.buffer = buffer;
         return { type: 'fileLoaded', uri, durationS: buffer.duration };

@@ -1,5 +1,4 @@
-const WAV_HEADER_BYTES = 44;
-const WAV_FORMAT_TAGS = { integer: 1, float: 3 };
+import { wavBlob } from './wavBlob';
 
 // The uncompressed kinds of AIFF-C. Plain AIFF is `NONE`, and only `sowt` is little-endian.
 const INTEGER_KINDS = ['NONE', 'twos', 'sowt', 'in24', 'in32'];
@@ -59,17 +58,6 @@ export function aiffToWav(aiff: ArrayBuffer): Blob {
   if (sampleBytes === 1) makeUnsigned(samples);
   else if (kind !== 'sowt') reverseEachSample(samples, sampleBytes);
 
-  const sampleRateHz = rateAt(common, 8);
-  return new Blob([
-    'RIFF',
-    Uint32Array.of(WAV_HEADER_BYTES - 8 + samples.byteLength),
-    'WAVEfmt ',
-    Uint32Array.of(16),
-    Uint16Array.of(WAV_FORMAT_TAGS[floatBytes ? 'float' : 'integer'], channelCount),
-    Uint32Array.of(sampleRateHz, sampleRateHz * frameBytes),
-    Uint16Array.of(frameBytes, 8 * sampleBytes),
-    'data',
-    Uint32Array.of(samples.byteLength),
-    samples,
-  ]);
+  const encoding = floatBytes ? 'float' : 'integer';
+  return wavBlob(samples, { encoding, sampleBytes, channelCount, sampleRateHz: rateAt(common, 8) });
 }

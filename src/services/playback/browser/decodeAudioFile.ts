@@ -5,40 +5,25 @@ import { demoLoopAt } from '../sourceChoice';
 import { aiffToWav } from './aiffToWav';
 import { readPickedFile } from './browserAudioFiles';
 import { inspectAudioFile } from './inspectAudioFile';
+import { mendSeam } from './mendSeam';
 import { mixToStereo, surroundMix } from './mixToStereo';
 
 const LOOP_URLS = { organ: organUrl, piano: pianoUrl, guitar: guitarUrl };
 const LOOP_RATE_HZ = 48000;
+/** Mending a seam decodes the file a second time. A longer one is a song, which ends in silence anyway. */
+const LONGEST_MENDED_S = 90;
+/** 24 dB over full scale. A hot floating-point mix stays far below, and damaged bytes go far above. */
+const GARBAGE_LEVEL = 16;
+/** Of each channel. Damage comes in runs, so a long file is checked in strides. */
+const MOST_SAMPLES_CHECKED = 2 ** 18;
 
-async function readDecodable(uri: string): Promise<{ file: Blob | Response; sampleRateHz: number }> {
+async function readDecodable(uri: string): Promise<{ file: Blob; sampleRateHz: number }> {
   const loop = demoLoopAt(uri);
-  if (loop) return { file: await fetch(LOOP_URLS[loop]), sampleRateHz: LOOP_RATE_HZ };
+  if (loop) return { file: await (await fetch(LOOP_URLS[loop])).blob(), sampleRateHz: LOOP_RATE_HZ };
   const file = await readPickedFile(uri);
   const { sampleRateHz, isAiff } = await inspectAudioFile(file);
   return { file: isAiff ? aiffToWav(await file.arrayBuffer()) : file, sampleRateHz };
 }
-
-function foldToStereo(buffer: AudioBuffer): Promise<AudioBuffer> {
-  const context = new OfflineAudioContext(2, buffer.length, buffer.sampleRate);
-  const source = new AudioBufferSourceNode(context, { buffer });
-  mixToStereo(source, surroundMix(buffer.numberOfChannels)).connect(context.destination);
-  source.start();
-  return context.startRendering();
-}
-
-/** One or two channels, at the given rate or else at the file's own. */
-export async function decodeAudioFile(uri: string, wantedRateHz?: number): Promise<AudioBuffer> {
-  const { file, sampleRateHz } = await readDecodable(uri);
-  const decoder = new OfflineAudioContext(1, 1, wantedRateHz ?? sampleRateHz);
-  const buffer = await decoder.decodeAudioData(await file.arrayBuffer());
-  refuseGarbage(buffer);
-  return buffer.numberOfChannels > 2 ? foldToStereo(buffer) : buffer;
-}
-
-/** 24 dB over full scale. A hot floating-point mix stays far below, and damaged bytes go far above. */
-const GARBAGE_LEVEL = 16;
-/** Of each channel. Damage comes in runs, so a long file is checked in strides. */
-const MOST_SAMPLES_CHECKED = 2 ** 20;
 
 function refuseGarbage(buffer: AudioBuffer): void {
   const stride = Math.ceil(buffer.length / MOST_SAMPLES_CHECKED);
@@ -49,4 +34,34 @@ function refuseGarbage(buffer: AudioBuffer): void {
       if (!isSound) throw new Error('The file decodes to garbage.');
     }
   }
+}
+
+function foldToStereo(buffer: AudioBuffer): Promise<AudioBuffer> {
+  const context = new OfflineAudioContext(2, buffer.length, buffer.sampleRate);
+  const source = new AudioBufferSourceNode(context, { buffer });
+  mixToStereo(source, surroundMix(buffer.numberOfChannels)).connect(context.destination);
+  source.start();
+  return context.startRendering();
+}
+
+async function decode(file: Blob, sampleRateHz: number): Promise<AudioBuffer> {
+  const buffer = await new OfflineAudioContext(1, 1, sampleRateHz).decodeAudioData(await file.arrayBuffer());
+  refuseGarbage(buffer);
+  return buffer.numberOfChannels > 2 ? foldToStereo(buffer) : buffer;
+}
+
+/** One or two channels at the file's own rate. */
+export async function decodeAudioFile(uri: string): Promise<AudioBuffer> {
+  const { file, sampleRateHz } = await readDecodable(uri);
+  return decode(file, sampleRateHz);
+}
+
+/** One or two channels at the given rate, whose end runs on into their start. */
+export async function decodeLoop(uri: string, wantedRateHz: number): Promise<AudioBuffer> {
+  const { file, sampleRateHz } = await readDecodable(uri);
+  const loop = await decode(file, wantedRateHz);
+  if (sampleRateHz !== wantedRateHz && loop.duration <= LONGEST_MENDED_S) {
+    await mendSeam(loop, await decode(file, sampleRateHz));
+  }
+  return loop;
 }
