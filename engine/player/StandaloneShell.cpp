@@ -121,7 +121,7 @@ void StandaloneShell::updateFile() {
       dispatcher_.send({{"type", "fileLoaded"}, {"uri", file_.uri()}, {"durationS", *seconds}});
     }
   } catch (const RecordingTooLong&) {
-    dispatcher_.send({{"type", "fileError"}, {"uri", file_.uri()}, {"reason", "tooLarge"}});
+    dispatcher_.send({{"type", "fileError"}, {"uri", file_.uri()}, {"reason", "tooLong"}});
   } catch (const std::exception&) {
     dispatcher_.send({{"type", "fileError"}, {"uri", file_.uri()}, {"reason", "unplayable"}});
   }

@@ -79,7 +79,7 @@ describe('the system', () => {
 });
 
 describe('a bad file', () => {
-  test.each(['unplayable', 'tooLarge'])(
+  test.each(['unplayable', 'tooLarge', 'tooLong'])(
     'that is %s falls back to unmonitored input, even on headphones',
     (reason) => {
       const refused = [route('none'), PLAY, pick('bad'), refuse('bad', reason)];

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { exportClosed } from '../../services/audioExport/audioExportSlice';
-import { playPressed, problemDismissed } from '../../services/playback/playbackSlice';
+import { playPressed, problemDismissed, type PlaybackProblem } from '../../services/playback/playbackSlice';
 import { useServices } from '../../services/Services';
 import { useAppDispatch, useAppSelector } from '../../services/store/hooks';
+
+const FILE_PROBLEMS: readonly PlaybackProblem[] = ['unplayable', 'tooLarge', 'tooLong'];
 
 /** Says on every screen why the sound stopped, and how an export ended. */
 export function PlaybackBanner() {
@@ -32,7 +34,7 @@ function ProblemBanner() {
 
   return (
     <Banner
-      tone={problem === 'unplayable' || problem === 'tooLarge' ? 'error' : 'warning'}
+      tone={FILE_PROBLEMS.includes(problem) ? 'error' : 'warning'}
       message={t(`source.problems.${problem}`)}
       action={remedy()}
       onDismiss={() => dispatch(problemDismissed())}
