@@ -10,6 +10,7 @@ import { useAppSelector } from '../../services/store/hooks';
 import { ListProblems } from './ListProblems';
 import { PresetRow, type PresetRowActions } from './PresetRow';
 import { usePresetRows, type Row } from './usePresetRows';
+import { useRowFocus } from './useRowFocus';
 
 export const PresetList = memo(function PresetList({
   query,
@@ -17,6 +18,7 @@ export const PresetList = memo(function PresetList({
 }: PresetRowActions & { query: string }) {
   const { t } = useTranslation();
   const rows = usePresetRows(query);
+  const { getFocusProps, isTabStop } = useRowFocus(rows);
   const isLoading = useAppSelector(({ presets }) => !presets.listing && !presets.hasListingFailed);
   const lastSavedAt = useAppSelector(({ presets }) => presets.listing?.presets[0]?.updatedAt);
   const list = useRef<FlashListRef<Row>>(null);
@@ -28,9 +30,20 @@ export const PresetList = memo(function PresetList({
     <FlashList
       ref={list}
       data={rows}
-      keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
-      renderItem={({ item }) => <ListRow row={item} {...actions} />}
+      renderItem={({ item, index }) =>
+        item.kind === 'preset' ? (
+          <PresetRow
+            {...item}
+            {...actions}
+            index={index}
+            isTabStop={isTabStop(index)}
+            getFocusProps={getFocusProps}
+          />
+        ) : (
+          <TextRow row={item} />
+        )
+      }
       ListHeaderComponent={ListProblems}
       ListEmptyComponent={<EmptyState message={t('presets.noMatch', { query })} />}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -39,10 +52,8 @@ export const PresetList = memo(function PresetList({
   );
 });
 
-function ListRow({ row, ...actions }: PresetRowActions & { row: Row }) {
+function TextRow({ row }: { row: Exclude<Row, { kind: 'preset' }> }) {
   switch (row.kind) {
-    case 'preset':
-      return <PresetRow preset={row.preset} isFirst={row.isFirst} isLast={row.isLast} {...actions} />;
     case 'message':
       return (
         <Panel style={styles.message}>

@@ -12,6 +12,7 @@ import { selectCurrentPreset } from '../../services/presets/selectCurrentPreset'
 import { useServices } from '../../services/Services';
 import { useAppSelector } from '../../services/store/hooks';
 import { usePresetNote } from './usePresetNote';
+import type { GetFocusProps } from './useRowFocus';
 
 export interface PresetRowActions {
   onLoad: (preset: PresetSummary) => void;
@@ -22,11 +23,16 @@ interface Props extends PresetRowActions {
   preset: PresetSummary;
   isFirst: boolean;
   isLast: boolean;
+  index: number;
+  isTabStop: boolean;
+  getFocusProps: GetFocusProps;
 }
 
-export const PresetRow = memo(function PresetRow({ preset, isFirst, isLast, onLoad, onShowActions }: Props) {
+export const PresetRow = memo(function PresetRow(props: Props) {
+  const { preset, isFirst, isLast, index, isTabStop, getFocusProps, onLoad, onShowActions } = props;
   const { t } = useTranslation();
   const { name } = preset;
+  const tabIndex = isTabStop ? 0 : -1;
   const note = usePresetNote(preset);
   const isCurrent = useAppSelector((state) => selectCurrentPreset(state).id === preset.id);
   // In a plugin, program changes are the host's business.
@@ -38,6 +44,8 @@ export const PresetRow = memo(function PresetRow({ preset, isFirst, isLast, onLo
         aria-current={isCurrent}
         onPress={() => onLoad(preset)}
         style={[rowStyle, styles.load]}
+        tabIndex={tabIndex}
+        {...getFocusProps(index, 'load')}
       >
         <View style={[styles.key, isCurrent && styles.litKey]}>
           {program === null ? (
@@ -58,6 +66,8 @@ export const PresetRow = memo(function PresetRow({ preset, isFirst, isLast, onLo
         icon="more"
         label={t('presets.actionsFor', { name })}
         onPress={() => onShowActions(preset)}
+        tabIndex={tabIndex}
+        {...getFocusProps(index, 'actions')}
       />
     </View>
   );

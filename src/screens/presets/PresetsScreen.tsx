@@ -59,16 +59,20 @@ export function PresetsScreen({ navigation }: ScreenProps<'Presets'>) {
         </>
       }
     >
-      <View style={styles.fill}>
-        <SearchField label={t('presets.search')} query={typed} onChange={setTyped} />
+      <View style={styles.reversed}>
+        <SaveBar onSaved={clearSearch} />
         <View style={styles.fill}>
+          <SearchField label={t('presets.search')} query={typed} onChange={setTyped} />
           <PresetList query={query} onLoad={load} onShowActions={setChosen} />
         </View>
-        <SaveBar onSaved={clearSearch} />
       </View>
       {chosen && <PresetActions preset={chosen} onLoad={load} onClose={() => setChosen(null)} />}
     </ScreenFrame>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // SaveBar is drawn below the list but comes first in focus order.
+  reversed: { flex: 1, flexDirection: 'column-reverse' },
+});

@@ -19,13 +19,15 @@ export function SaveBar({ onSaved }: { onSaved: () => void }) {
   const { id, name } = useAppSelector(selectCurrentPreset);
   const isEdited = useAppSelector(selectIsEdited);
   const [isNaming, setNaming] = useState(false);
+  const isFactory = findFactoryPreset(id) !== undefined;
+  const uneditedLabelKey = isFactory ? 'presets.currentSound' : 'presets.saved';
   const askForName = () => setNaming(true);
   const save = () => void dispatch(saveCurrent());
   return (
     <View style={styles.bar}>
-      <View style={styles.sound}>
+      <View aria-live="polite" style={styles.sound}>
         <Text variant="label" tone="quiet">
-          {t(isEdited ? 'presets.edited' : 'presets.currentSound')}
+          {t(isEdited ? 'presets.edited' : uneditedLabelKey)}
         </Text>
         <Text variant="heading" numberOfLines={1}>
           {name}
@@ -33,7 +35,7 @@ export function SaveBar({ onSaved }: { onSaved: () => void }) {
       </View>
       <View style={styles.buttons}>
         <ButtonRow>
-          <Button label={t('presets.saveCurrent')} onPress={findFactoryPreset(id) ? askForName : save} />
+          <Button label={t('presets.saveCurrent')} onPress={isFactory ? askForName : save} />
           <Button kind="primary" label={t('presets.saveAs')} onPress={askForName} />
         </ButtonRow>
       </View>

@@ -5,16 +5,14 @@ import { FACTORY_GROUPS, FACTORY_PRESETS } from '../../services/presets/factoryP
 import type { PresetSummary } from '../../services/presets/preset';
 import { useAppSelector } from '../../services/store/hooks';
 
-export type Row = { key: string } & (
+export type Row =
   | { kind: 'heading'; title: string; note: string }
   | { kind: 'message'; message: string }
-  | { kind: 'preset'; preset: PresetSummary; isFirst: boolean; isLast: boolean }
-);
+  | { kind: 'preset'; preset: PresetSummary; isFirst: boolean; isLast: boolean };
 
 function section(heading: Row, presets: readonly PresetSummary[]): Row[] {
   const rows = presets.map((preset, index): Row => ({
     kind: 'preset',
-    key: preset.id,
     preset,
     isFirst: index === 0,
     isLast: index === presets.length - 1,
@@ -32,10 +30,10 @@ export function usePresetRows(query: string): Row[] {
 
     const found = saved?.filter(({ name }) => matches(name)) ?? [];
     const note = found.length > 0 ? String(found.length) : '';
-    const yours: Row = { kind: 'heading', key: 'yours', title: t('presets.yours'), note };
+    const yours: Row = { kind: 'heading', title: t('presets.yours'), note };
     const userRows: Row[] =
       saved?.length === 0 && words.length === 0
-        ? [yours, { kind: 'message', key: 'empty', message: t('presets.empty') }]
+        ? [yours, { kind: 'message', message: t('presets.empty') }]
         : section(yours, found);
 
     const factoryRows = FACTORY_GROUPS.flatMap((group) => {
@@ -43,7 +41,7 @@ export function usePresetRows(query: string): Row[] {
       const members = FACTORY_PRESETS.filter(
         (preset) => preset.group === group && matches(`${preset.name} ${title}`),
       );
-      return section({ kind: 'heading', key: group, title, note: t('presets.factory') }, members);
+      return section({ kind: 'heading', title, note: t('presets.factory') }, members);
     });
     return [...userRows, ...factoryRows];
   }, [query, saved, t]);

@@ -1,4 +1,3 @@
-import { noticeShown } from '../notices/noticesSlice';
 import { presetLabelled, type PresetLabel } from '../patch/patchSlice';
 import { addPresets, namerBeside, storePresets } from './addPresets';
 import { findFactoryPreset } from './factoryPresets';
@@ -28,9 +27,7 @@ export const duplicatePreset = (label: PresetLabel): PresetTask =>
     const original = await dispatch(fetchPreset(label));
     if (!original) return false;
     const draft = { name: original.name, values: original.values };
-    for (const { name } of await dispatch(addPresets([draft], await dispatch(relist())))) {
-      dispatch(noticeShown({ tone: 'info', messageKey: 'presets.saved', values: { name } }));
-    }
+    await dispatch(addPresets([draft], await dispatch(relist())));
     return true;
   });
 

@@ -11,28 +11,29 @@ import { inTurn, storageTask, type PresetTask } from './presetTasks';
 import { programAmong } from './programNumbers';
 import { selectCurrentPreset } from './selectCurrentPreset';
 
-type SavedKey = 'presets.saved' | 'presets.savedBeside';
-
 const markSaved =
-  (sound: Sound, preset: Preset, messageKey: SavedKey): AppThunk =>
+  (sound: Sound, preset: Preset): AppThunk =>
   (dispatch, getState) => {
     dispatch(baselineSet(preset));
     // The host, undo or A/B may have brought another sound while the disk was busy.
     if (getState().patch.preset?.id === sound.preset?.id) dispatch(presetLabelled(labelOf(preset)));
-    dispatch(noticeShown({ tone: 'info', messageKey, values: { name: preset.name } }));
   };
 
 const saveNew =
-  (sound: Sound, name: string, messageKey: SavedKey): PresetTask =>
+  (sound: Sound, name: string, { isConflict = false } = {}): PresetTask =>
   async (dispatch) => {
-    const added = await dispatch(addPresets([{ name, values: sound.values }], await dispatch(relist())));
-    for (const preset of added) dispatch(markSaved(sound, preset, messageKey));
+    const others = await dispatch(relist());
+    for (const preset of await dispatch(addPresets([{ name, values: sound.values }], others))) {
+      dispatch(markSaved(sound, preset));
+      const values = { name: preset.name };
+      if (isConflict) dispatch(noticeShown({ tone: 'info', messageKey: 'presets.savedBeside', values }));
+    }
     return true;
   };
 
 /** Rejects on a failure, for the name's form to show. */
 export const saveAs = (name: string): PresetTask =>
-  inTurn((dispatch, getState) => dispatch(saveNew(getState().patch, name, 'presets.saved')));
+  inTurn((dispatch, getState) => dispatch(saveNew(getState().patch, name)));
 
 /** Writes over the sound's preset only if that is still as this window knew it. Otherwise both are kept. */
 export const saveCurrent = (): PresetTask =>
@@ -41,15 +42,15 @@ export const saveCurrent = (): PresetTask =>
     const { id, name } = selectCurrentPreset(getState());
     const listed = await dispatch(relist());
     const stored = await readRecord(presetStorage, id);
-    if (typeof stored === 'string') return dispatch(saveNew(sound, name, 'presets.saved'));
+    if (typeof stored === 'string') return dispatch(saveNew(sound, name));
 
     const known = getState().presets.baselines[id];
     const losesNothing = [known, sound.values].some((values) => values && isSamePatch(values, stored.values));
-    if (!losesNothing) return dispatch(saveNew(sound, stored.name, 'presets.savedBeside'));
+    if (!losesNothing) return dispatch(saveNew(sound, stored.name, { isConflict: true }));
 
     const updatedAt = new Date().toISOString();
     const preset = { ...stored, values: sound.values, program: programAmong(listed, id), updatedAt };
     await dispatch(storePresets([preset]));
-    dispatch(markSaved(sound, preset, 'presets.saved'));
+    dispatch(markSaved(sound, preset));
     return true;
   });
