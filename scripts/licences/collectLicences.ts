@@ -44,6 +44,7 @@ function describePackage([folder, { name, license: licence, author }]: [string, 
 /** Joins the lines of each paragraph, so that the text wraps to a phone's width. */
 function reflow(text: string): string {
   return text
+    .replace(/^-{3,}\s*$/gm, '')
     .trim()
     .split(/\s*\n\s*\n\s*/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' '))
