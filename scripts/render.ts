@@ -39,7 +39,10 @@ function warnIfClamped(cue: Cue): void {
 
 async function render(): Promise<void> {
   const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
-  if (values.help) return console.log(USAGE);
+  if (values.help) {
+    console.log(USAGE);
+    return;
+  }
 
   const engine = new WasmEngine(loadEngineModule(), wholeNumber('--rate', values.rate, 8000, 384_000));
   const blockFrames = wholeNumber('--block', values.block, 1, engine.maxBlockFrames);
@@ -51,9 +54,10 @@ async function render(): Promise<void> {
   await pipeline(renderStream(process.stdin, new Renderer(engine, cues, blockFrames)), process.stdout);
 }
 
-render().catch((error: NodeJS.ErrnoException) => {
+render().catch((error: unknown) => {
+  if (!(error instanceof Error)) throw error;
   // A reader such as `head` may stop early.
-  if (error.code === 'EPIPE') return;
+  if ('code' in error && error.code === 'EPIPE') return;
   console.error(error.message);
   process.exitCode = 1;
 });

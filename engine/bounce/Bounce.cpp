@@ -13,12 +13,6 @@ constexpr std::size_t kChunkFrames = 32768;
 // -0.1 dBFS, because meters count a sample at full scale as clipped.
 constexpr float kLoweredPeak = 0.98855F;
 
-float peakOf(std::span<const float> samples) {
-  float peak = 0.0F;
-  for (const float sample : samples) peak = std::max(peak, std::abs(sample));
-  return peak;
-}
-
 void silence(std::span<float> samples) { std::fill(samples.begin(), samples.end(), 0.0F); }
 
 }  // namespace
@@ -50,17 +44,14 @@ Bounce::Output Bounce::render() {
   silence(left.subspan(framesUntil(sourceFrames_)));
   silence(right.subspan(framesUntil(sourceFrames_)));
   engine_.process(left.data(), right.data(), left.data(), right.data(), frameCount);
-
-  const std::size_t earlyFrames = framesUntil(engine_.latencyFrames());
-  const auto alignedLeft = left.subspan(earlyFrames);
-  const auto alignedRight = right.subspan(earlyFrames);
-  peak_ = std::max({peak_, peakOf(alignedLeft), peakOf(alignedRight)});
+  peak_ = std::max(peak_, engine_.takeReadings().outputPeak);
 
   // Most exports take one pass. From a clip on, the rest of that pass only looks for the highest peak.
+  const std::size_t earlyFrames = framesUntil(engine_.latencyFrames());
   const bool startsFile = position_ == 0;
   bytes_.clear();
   if (startsFile) wav::appendHeader(bytes_, sampleRateHz_, static_cast<std::uint32_t>(fileFrames_));
-  if (!clips()) wav::appendFrames(bytes_, alignedLeft, alignedRight, gain_);
+  if (!clips()) wav::appendFrames(bytes_, left.subspan(earlyFrames), right.subspan(earlyFrames), gain_);
 
   advance(frameCount);
   return {startsFile, bytes_};

@@ -1,4 +1,3 @@
-import { sortBy } from 'lodash-es';
 import type { WasmEngine } from '../../src/services/engine/wasm/WasmEngine';
 import type { Cue } from './parseCue';
 
@@ -13,7 +12,7 @@ export class Renderer {
     cues: readonly Cue[],
     readonly blockFrames: number,
   ) {
-    this.cues = sortBy(cues, 'seconds');
+    this.cues = cues.toSorted((first, second) => first.seconds - second.seconds);
   }
 
   /** Filters the next stretch of the stream in place. */

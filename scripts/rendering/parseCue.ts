@@ -1,4 +1,3 @@
-import { uniq } from 'lodash-es';
 import {
   isParameterId,
   PARAMETER_LIST,
@@ -53,8 +52,8 @@ export function parseCue(argument: string): Cue {
   }
 
   if (!isParameterId(id)) {
-    const ids = uniq(PARAMETER_LIST.map(({ band, field }) => (band ? `band<1-4>.${field}` : field)));
-    throw new Error(`Unknown parameter "${id}". The IDs are: ${ids.join(', ')}.`);
+    const ids = new Set(PARAMETER_LIST.map(({ band, field }) => (band ? `band<1-4>.${field}` : field)));
+    throw new Error(`Unknown parameter "${id}". The IDs are: ${[...ids].join(', ')}.`);
   }
   const value = parseValue(PARAMETERS[id], text);
   if (value === undefined) throw new Error(`${id} takes ${describeValues(PARAMETERS[id])}, not "${text}".`);

@@ -2,7 +2,7 @@ import { max, min } from 'lodash-es';
 import { BANDS } from '../../src/services/patch/parameters';
 import { sidebandSpillDb } from './support/distortion';
 import { expectNear, expectWithinPct } from './support/expectNear';
-import { differenceDb, peakOf, subtract } from './support/levels';
+import { peakOf, subtract } from './support/levels';
 import { frequencyResponse } from './support/response';
 import { DRY_AMP_AND_ROOM, RIG, RIGS } from './support/rig';
 import { traceRotor, wrapTurns } from './support/traceRotor';
