@@ -29,7 +29,19 @@ Json storedValue(const KeyValueStore& store, const std::string& key) {
   }
 }
 
-Json textWithin(const Path& file, std::size_t maxBytes) {
+/// Replies with what `use` makes of the chosen file, or with `ifCancelled`.
+FileDialogs::Chosen replyWith(const Requests::Reply& reply, const Json& ifCancelled,
+                              const std::function<Json(const Path&)>& use) {
+  return [=](const std::optional<Path>& file) { reply([&] { return file ? use(*file) : ifCancelled; }); };
+}
+
+}  // namespace
+
+std::size_t readMaxBytes(const Json& params) {
+  return static_cast<std::size_t>(readInteger(params.at("maxBytes"), 0, kMaxJsonBytes));
+}
+
+Json readTextFile(const Path& file, std::size_t maxBytes) {
   try {
     if (const auto text = readFile(file, maxBytes)) return *text;
   } catch (const std::length_error&) {
@@ -38,8 +50,7 @@ Json textWithin(const Path& file, std::size_t maxBytes) {
   throw std::runtime_error("The file is gone.");
 }
 
-/// A preset's name must not lead the dialog to another folder.
-std::string suggestedName(const Json& params) {
+std::string readFileName(const Json& params) {
   constexpr std::string_view kReserved = "/\\:*?\"<>|";
   const auto isReserved = [kReserved](char character) {
     return static_cast<unsigned char>(character) < ' ' || kReserved.find(character) != std::string_view::npos;
@@ -48,14 +59,6 @@ std::string suggestedName(const Json& params) {
   std::replace_if(name.begin(), name.end(), isReserved, '_');
   return name;
 }
-
-/// Replies with what `use` makes of the chosen file, or with `ifCancelled`.
-FileDialogs::Chosen replyWith(const Requests::Reply& reply, const Json& ifCancelled,
-                              const std::function<Json(const Path&)>& use) {
-  return [=](const std::optional<Path>& file) { reply([&] { return file ? use(*file) : ifCancelled; }); };
-}
-
-}  // namespace
 
 void serveStorage(Requests& requests, const Path& dataFolder) {
   requests.add("storage.getMany", [dataFolder](const Json& params) {
@@ -81,9 +84,8 @@ void serveStorage(Requests& requests, const Path& dataFolder) {
 
 void serveUserFiles(Requests& requests, FileDialogs& dialogs) {
   requests.addDeferred("userFiles.openText", [&dialogs](const Json& params, const Requests::Reply& reply) {
-    const auto maxBytes = static_cast<std::size_t>(readInteger(params.at("maxBytes"), 0, kMaxJsonBytes));
-    const auto read = [maxBytes](const Path& file) {
-      return Json{{"name", utf8Of(file.filename())}, {"text", textWithin(file, maxBytes)}};
+    const auto read = [maxBytes = readMaxBytes(params)](const Path& file) {
+      return Json{{"name", utf8Of(file.filename())}, {"text", readTextFile(file, maxBytes)}};
     };
     dialogs.chooseToOpen("*.json", replyWith(reply, nullptr, read));
   });
@@ -92,7 +94,7 @@ void serveUserFiles(Requests& requests, FileDialogs& dialogs) {
       replaceFiles(file.parent_path(), std::array{FileContent{file.filename(), text}});
       return true;
     };
-    dialogs.chooseToSave(suggestedName(params), replyWith(reply, false, write));
+    dialogs.chooseToSave(readFileName(params), replyWith(reply, false, write));
   });
 }
 
@@ -110,7 +112,7 @@ void serveAudioFiles(Requests& requests, FileDialogs& dialogs, const Path& expor
         const Path exported = exportFolder / fileOfUri(readText(params.at("uri"))).filename();
         if (!std::filesystem::is_regular_file(exported))
           throw std::invalid_argument("There is no such export.");
-        dialogs.chooseToSave(suggestedName(params), [reply, exported](const std::optional<Path>& file) {
+        dialogs.chooseToSave(readFileName(params), [reply, exported](const std::optional<Path>& file) {
           reply([&] {
             if (file) moveFile(exported, *file);
             std::filesystem::remove(exported);

@@ -22,6 +22,7 @@ gyrefold_add_library(gyrefold_player
   files/AudioExport.cpp
   files/FileSource.cpp
   files/Mp3Layout.cpp
+  files/PacketDecoder.cpp
   files/PlayQueue.cpp
   files/Recording.cpp
   files/Resampler.cpp

@@ -17,8 +17,8 @@ constexpr std::chrono::milliseconds kFadePoll{2};
 
 }  // namespace
 
-Playback::Playback(AudioDevices& devices, AudioPath& path, std::function<void(bool)> onOpened)
-    : devices_(devices), path_(path), onOpened_(std::move(onOpened)) {}
+Playback::Playback(AudioDevices& devices, AudioPath& path, const PlayerPlatform& platform)
+    : devices_(devices), path_(path), platform_(platform) {}
 
 void Playback::start() {
   if (running_) return;
@@ -27,7 +27,7 @@ void Playback::start() {
   devices_.open(choice_, usesInput_, path_);
   running_ = true;
   reportsWithoutAudio_ = 0;
-  onOpened_(usesInput_);
+  platform_.deviceOpened(usesInput_);
   setMonitor(monitor_);
 }
 
@@ -36,6 +36,7 @@ void Playback::stop() {
   path_.setAudible(false);
   waitForSilence();
   devices_.close();
+  platform_.deviceClosed();
 }
 
 void Playback::useInput(bool usesInput) {

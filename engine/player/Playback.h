@@ -1,8 +1,7 @@
 #pragma once
 
-#include <functional>
-
 #include "player/AudioPath.h"
+#include "player/PlayerPlatform.h"
 
 namespace gyrefold {
 
@@ -10,7 +9,7 @@ namespace gyrefold {
 /// A call that opens the device throws what `AudioDevices::open` throws, and leaves the player stopped.
 class Playback {
  public:
-  Playback(AudioDevices& devices, AudioPath& path, std::function<void(bool withInput)> onOpened);
+  Playback(AudioDevices& devices, AudioPath& path, const PlayerPlatform& platform);
   ~Playback() { stop(); }
   Playback(const Playback&) = delete;
   Playback& operator=(const Playback&) = delete;
@@ -37,7 +36,7 @@ class Playback {
 
   AudioDevices& devices_;
   AudioPath& path_;
-  std::function<void(bool)> onOpened_;
+  const PlayerPlatform& platform_;
   DeviceChoice choice_;
   bool usesInput_ = false;
   bool monitor_ = false;

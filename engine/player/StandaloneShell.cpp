@@ -12,7 +12,7 @@ StandaloneShell::StandaloneShell(PlayerPlatform platform, AudioDevices& devices,
                                  OpenDecoder openDecoder)
     : platform_(std::move(platform)),
       openDecoder_(std::move(openDecoder)),
-      playback_(devices, path_, platform_.deviceOpened),
+      playback_(devices, path_, platform_),
       midiInputs_(midiPorts, midiQueue_) {}
 
 void StandaloneShell::connect() {
@@ -93,7 +93,9 @@ void StandaloneShell::changePlayback(const std::function<void()>& change) {
     dispatcher_.send({{"type", "failed"}, {"message", error.what()}});
   }
   updateFile();
-  const Json report = encodeDeviceReport(playback_.report(), path_.latencyFrames(), platform_.feedbackRisk());
+  DeviceReport devices = playback_.report();
+  platform_.amendDeviceReport(devices);
+  const Json report = encodeDeviceReport(devices, path_.latencyFrames(), platform_.feedbackRisk());
   dispatcher_.send({{"type", "devices"}, {"report", report}});
   dispatcher_.reportRunning();
 }

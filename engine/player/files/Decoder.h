@@ -26,6 +26,7 @@ class Decoder {
  public:
   virtual ~Decoder() = default;
 
+  /// `frameCount` may be slightly too high until the file has been read to its end.
   [[nodiscard]] virtual AudioFormat format() const = 0;
 
   /// Fills each channel with the next frames. Throws if they are damaged or missing.

@@ -43,6 +43,7 @@ void FileSource::choose(const std::string& uri) {
   check_.emplace([openDecoder = openDecoder_, uri](const Cancellation& cancellation) {
     Recording recording(openDecoder(uri));
     readThrough(recording, cancellation);
+    recording.trimToDecodedLength();
     return recording;
   });
 }

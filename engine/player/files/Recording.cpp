@@ -60,6 +60,12 @@ void Recording::read(std::span<float> left, std::span<float> right) {
   }
 }
 
+void Recording::trimToDecodedLength() {
+  format_ = decoder_->format();
+  if (format_.frameCount == 0) throw std::runtime_error("The file decodes to 0 frames.");
+  position_ = format_.frameCount;
+}
+
 void Recording::readChunk(std::span<float> left, std::span<float> right) {
   decoder_->read(channels_, left.size());
   std::fill(left.begin(), left.end(), 0.0F);

@@ -28,6 +28,9 @@ class Recording {
   /// The first frame follows the last. Throws where the file is damaged.
   void read(std::span<float> left, std::span<float> right);
 
+  /// Rewinds after a full pass and adopts the decoded length, so that the loop has no padding.
+  void trimToDecodedLength();
+
  private:
   void readChunk(std::span<float> left, std::span<float> right);
 

@@ -6,7 +6,6 @@
 #include <stdexcept>
 #include <utility>
 
-#include "control/FileUri.h"
 #include "control/Files.h"
 #include "player/files/DemoLoops.h"
 #include "player/files/Mp3Layout.h"
@@ -128,8 +127,10 @@ std::unique_ptr<Decoder> openUncompressed(const std::filesystem::path& path) {
   juce::AudioBuffer<float> firstFrame(1, 1);
   reader->read(firstFrame.getArrayOfWritePointers(), 1, 0, 1);
   const unsigned frameBytes = reader->numChannels * reader->bitsPerSample / 8;
-  reader->lengthInSamples =
-      std::min(reader->lengthInSamples, 1 + reader->input->getNumBytesRemaining() / frameBytes);
+  const juce::int64 framesAfterFirst = reader->input->getNumBytesRemaining() / frameBytes;
+  // JUCE reports success for a missing first frame, and reads from offset 0 if the data chunk is missing.
+  const bool hasData = framesAfterFirst > 0 && reader->input->getPosition() > frameBytes;
+  reader->lengthInSamples = hasData ? std::min(reader->lengthInSamples, 1 + framesAfterFirst) : 0;
   return std::make_unique<JuceDecoder>(std::move(reader));
 }
 
@@ -168,17 +169,17 @@ std::unique_ptr<Decoder> openDemoLoop(std::string_view bytes) {
 }  // namespace
 
 OpenDecoder makeJuceDecoders(const PlayerPlatform& platform) {
-  return [openOtherFormat = platform.openOtherFormat](const std::string& uri) {
+  return [platform](const std::string& uri) {
     if (const std::string_view loop = demoLoopBytes(uri); !loop.empty()) return openDemoLoop(loop);
 
-    const std::filesystem::path path = fileOfUri(uri);
+    const std::filesystem::path path = platform.resolveFileUri(uri);
     if (!std::filesystem::is_regular_file(path)) throw std::runtime_error("The file is gone.");
     // FLAC comes late, because its decoder searches a whole file before it gives up.
     for (const auto open : {openUncompressed<juce::WavAudioFormat>, openUncompressed<juce::AiffAudioFormat>,
                             openMp3, openVorbis, openFlac, openWithSystem}) {
       if (auto decoder = open(path)) return decoder;
     }
-    if (auto decoder = openOtherFormat(path)) return decoder;
+    if (auto decoder = platform.openOtherFormat(path)) return decoder;
     throw std::runtime_error("The file is not audio of a known kind.");
   };
 }
