@@ -25,7 +25,7 @@ export const NATIVE_LIBRARIES: readonly [name: string, licence: string, notice: 
   ['SheenBidi', 'Apache-2.0', 'Copyright (c) Muhammad Tayyab Akram'],
   ['JSON for Modern C++', 'MIT', 'Copyright (c) 2013-2022 Niels Lohmann'],
   [
-    'WebKitGTK, GTK and GStreamer',
+    'WebKitGTK, GTK and FFmpeg',
     'LGPL-2.1',
     "On Linux, Gyrefold links to the system's own copies, under the GNU Lesser General Public License 2.1 (gnu.org/licenses).",
   ],
