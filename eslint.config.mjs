@@ -6,7 +6,7 @@ import tseslint from 'typescript-eslint';
 
 const NO_STAND_INS = { group: ['**/dev/**', '**/test/**'], message: 'Shipped code takes no stand-ins.' };
 const NO_ADAPTERS = {
-  group: ['**/browser/*', '**/phone/*', '**/editor/*'],
+  group: ['**/browser/*', '**/phone/*', '**/editor/*', '**/native/*'],
   message: "Only an entry point chooses a shell's adapters.",
 };
 const NO_INTERFACE = {
@@ -49,5 +49,5 @@ export default defineConfig(
   forbid(['src/**'], NO_ADAPTERS),
   forbid(['src/components/**'], NO_ADAPTERS, NO_STATE),
   forbid(['src/services/**'], NO_ADAPTERS, NO_INTERFACE),
-  forbid(['src/services/**/{browser,phone,editor}/**'], NO_INTERFACE),
+  forbid(['src/services/**/{browser,phone,editor,native}/**'], NO_INTERFACE),
 );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { i18n } from '../src/services/language/i18n';
-import { FONT_FACES } from '../src/services/platform/browser/fontFaces';
+import { FONT_FACES } from '../src/services/platform/fontFaces';
 import type { Services } from '../src/services/Services';
 import './page.css';
 

@@ -1,5 +1,5 @@
 import type { SyntheticEvent } from 'react';
-import { FONT_FACES } from '../../platform/browser/fontFaces';
+import { FONT_FACES } from '../../platform/fontFaces';
 import type { HtmlViewProps } from '../HtmlViewProps';
 
 export function FrameHtmlView({ html, title, anchorId }: HtmlViewProps) {

@@ -1,4 +1,4 @@
-import type { ShellRequest } from '../../engine/editor/ShellRequest';
+import type { ShellRequest } from '../../engine/native/ShellRequest';
 import type { UserFiles } from '../UserFiles';
 
 export function createShellUserFiles(request: ShellRequest): UserFiles {

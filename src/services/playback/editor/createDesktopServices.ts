@@ -1,4 +1,4 @@
-import type { ShellRequest } from '../../engine/editor/ShellRequest';
+import type { ShellRequest } from '../../engine/native/ShellRequest';
 import type { StandaloneServices } from '../StandaloneServices';
 
 export function createDesktopServices(request: ShellRequest): StandaloneServices {

@@ -3,7 +3,7 @@ import type { AudioFile } from '../../playback/StandaloneServices';
 
 export type StoreName = 'presets' | 'settings';
 
-/** What the page can ask of the C++ around it. engine/control/PageServices.h holds the other half. */
+/** The requests that engine/control/PageServices.h and engine/turbomodule/PhoneFiles.h serve. */
 interface ShellMethods {
   describeShell: (params: object) => { standalone: boolean };
   'storage.getMany': (params: { store: StoreName; keys: string[] }) => Record<string, string | null>;
@@ -14,6 +14,10 @@ interface ShellMethods {
   'userFiles.saveText': (params: { fileName: string; text: string }) => boolean;
   'audioFiles.pick': (params: object) => AudioFile | null;
   'audioFiles.saveExport': (params: { fileName: string; uri: string }) => boolean;
+  'phoneFiles.readText': (params: { uri: string; maxBytes: number }) => string | null;
+  'phoneFiles.stageText': (params: { fileName: string; text: string }) => string;
+  'phoneFiles.stageExport': (params: { fileName: string; uri: string }) => string;
+  'phoneFiles.remove': (params: { uri: string }) => void;
 }
 
 /** Rejects with the shell's reason when it fails. */

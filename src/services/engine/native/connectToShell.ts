@@ -1,17 +1,23 @@
-import type { EngineEvent, EngineTransport } from '../protocol';
+import type { EngineCommand, EngineEvent, EngineTransport } from '../protocol';
 import type { ShellRequest } from './ShellRequest';
-import type { ViewBridge } from './ViewBridge';
 
 type Reply = { type: 'reply'; requestId: number } & ({ result: unknown } | { error: string });
 
-/** Carries the engine's protocol and the page's requests over a web view's one channel. */
-export function connectToShell(view: ViewBridge): { transport: EngineTransport; request: ShellRequest } {
+/** A web view's bridge or the TurboModule. Every message is JSON. */
+interface ShellChannel {
+  sendCommand: (json: string) => void;
+  sendRequest: (json: string) => void;
+  setListener: (listener: (json: string) => void) => void;
+}
+
+/** Carries the engine's protocol and the shell's requests over `channel`. */
+export function connectToShell(channel: ShellChannel): { transport: EngineTransport; request: ShellRequest } {
   const listeners = new Set<(event: EngineEvent) => void>();
   const unanswered = new Map<number, (reply: Reply) => void>();
   let requestCount = 0;
-  const send = (message: object) => view.send(JSON.stringify(message));
+  const send = (command: EngineCommand) => channel.sendCommand(JSON.stringify(command));
 
-  view.listen((json) => {
+  channel.setListener((json) => {
     const message = JSON.parse(json) as EngineEvent | Reply;
     if (message.type === 'reply') {
       unanswered.get(message.requestId)?.(message);
@@ -25,7 +31,7 @@ export function connectToShell(view: ViewBridge): { transport: EngineTransport; 
     const requestId = ++requestCount;
     const reply = await new Promise<Reply>((resolve) => {
       unanswered.set(requestId, resolve);
-      send({ type: 'request', requestId, method, params });
+      channel.sendRequest(JSON.stringify({ type: 'request', requestId, method, params }));
     });
     if ('error' in reply) throw new Error(reply.error);
     return reply.result;

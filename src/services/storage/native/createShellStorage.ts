@@ -1,4 +1,4 @@
-import type { ShellRequest, StoreName } from '../../engine/editor/ShellRequest';
+import type { ShellRequest, StoreName } from '../../engine/native/ShellRequest';
 import type { KeyValueStorage } from '../KeyValueStorage';
 
 /** A folder in the user's data, which every plugin instance and the desktop app share. */

@@ -1,0 +1,8 @@
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const defaults = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaults, {
+  resolver: { sourceExts: [...defaults.resolver.sourceExts, 'md', 'woff2'] },
+  transformer: { babelTransformerPath: require.resolve('./scripts/metroTransformer') },
+});
