@@ -42,6 +42,10 @@ target_compile_definitions(gyrefold_juce_headers INTERFACE
   JUCE_USE_WIN_WEBVIEW2_WITH_STATIC_LINKING=$<PLATFORM_ID:Windows>
   JUCE_VST3_CAN_REPLACE_VST2=0
   JUCE_WEB_BROWSER=$<NOT:$<PLATFORM_ID:Linux>>)
+if(IOS)
+  # Without a list, JUCE probes every sample rate each time it opens the device, and may select 16 kHz.
+  target_compile_definitions(gyrefold_juce_headers INTERFACE "JUCE_IOS_AUDIO_EXPLICIT_SAMPLERATES=44100,48000")
+endif()
 foreach(module IN LISTS juce_audio_modules juce_gui_modules)
   target_compile_definitions(gyrefold_juce_headers INTERFACE
     $<TARGET_PROPERTY:${module},INTERFACE_COMPILE_DEFINITIONS>)
@@ -62,6 +66,8 @@ if(GYREFOLD_PLUGIN)
     PUBLIC gyrefold_juce_audio
     PRIVATE $<TARGET_NAME_IF_EXISTS:PkgConfig::ImageCodecs>
     INTERFACE $<LINK_ONLY:juce_audio_processors>)
+  # juce_audio_devices refers to juce_graphics whenever that module is in the build.
+  target_link_libraries(gyrefold_juce_audio INTERFACE $<LINK_ONLY:gyrefold_juce_gui>)
   # These modules only hold a window open for the web view, and level 1 builds them far sooner.
   gyrefold_optimise(gyrefold_juce_gui 1)
   if(WIN32)

@@ -2,7 +2,13 @@ include_guard(GLOBAL)
 
 function(_gyrefold_instrument target sanitizers)
   target_compile_options(${target} PRIVATE
-    -fsanitize=${sanitizers} -fno-sanitize-recover=all -fno-omit-frame-pointer -g1 -O1)
+    -fsanitize=${sanitizers} -fno-sanitize-recover=all -fno-omit-frame-pointer -g1)
+  # Instrumented code takes minutes to optimise. Only the DSP is too slow to run unoptimised.
+  if(target MATCHES "^gyrefold_dsp")
+    gyrefold_optimise(${target} 1)
+  else()
+    gyrefold_optimise(${target} 0)
+  endif()
 endfunction()
 
 # Builds `library`'s sources again as `copy`, with the options that the library and each file have.

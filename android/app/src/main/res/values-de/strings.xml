@@ -1,0 +1,3 @@
+<resources>
+  <string name="playback_running">Der Ton ist an</string>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+  <string name="playback_running">El sonido está activado</string>
+</resources>

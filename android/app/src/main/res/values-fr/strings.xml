@@ -1,0 +1,3 @@
+<resources>
+  <string name="playback_running">Le son est activé</string>
+</resources>
