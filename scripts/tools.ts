@@ -1,4 +1,6 @@
 import { spawnSync, type SpawnSyncOptions } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import which from 'which';
 
@@ -7,6 +9,13 @@ export const REPOSITORY = join(__dirname, '..');
 export function fail(message: string): never {
   console.error(message);
   process.exit(1);
+}
+
+/** Creates a directory that is removed when the process exits. */
+export function createTemporaryDirectory(): string {
+  const directory = mkdtempSync(join(tmpdir(), 'gyrefold-'));
+  process.on('exit', () => rmSync(directory, { recursive: true, force: true }));
+  return directory;
 }
 
 /** The full path of a program on PATH. */

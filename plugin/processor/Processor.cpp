@@ -37,16 +37,19 @@ Processor::Processor()
   prepareToPlay(kAssumedRateHz, kAssumedFrameCount);
 }
 
-// The table keeps the rows of a group together, so hosts list the parameters in its order.
 void Processor::addParameters() {
-  auto group = createGroup(groupIdOf(kParameterIds.front()));
-  for (const ParameterId id : kParameterIds) {
-    if (groupIdOf(id) != group->getID()) addParameterGroup(std::exchange(group, createGroup(groupIdOf(id))));
-    auto hostParameter = std::make_unique<HostParameter>(id, engine_.parameters());
-    parameters_[indexOf(id)] = hostParameter.get();
-    group->addChild(std::move(hostParameter));
+  juce::StringArray groupIds;
+  for (const ParameterId id : kParameterIds) groupIds.addIfNotAlreadyThere(groupIdOf(id));
+  for (const juce::String& groupId : groupIds) {
+    auto group = createGroup(groupId);
+    for (const ParameterId id : kParameterIds) {
+      if (groupIdOf(id) != groupId) continue;
+      auto hostParameter = std::make_unique<HostParameter>(id, engine_.parameters());
+      parameters_[indexOf(id)] = hostParameter.get();
+      group->addChild(std::move(hostParameter));
+    }
+    addParameterGroup(std::move(group));
   }
-  addParameterGroup(std::move(group));
 }
 
 bool Processor::isBusesLayoutSupported(const BusesLayout& layout) const {

@@ -1,31 +1,13 @@
-import { readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { seededRandom } from '../../scripts/seededRandom';
+import { truncateSync, writeFileSync } from 'node:fs';
 import { peakOf } from '../sound/support/levels';
+import { createShortWav, INVALID_FILES, ORDINARY_FILES, readFixture } from '../support/audioFileSamples';
 import { button, loadFile, openAudioSource, pickFile, radio, toggle } from '../support/audioSourcePage';
 import { expect, test } from '../support/browserTest';
 import { levelAt, pitchHz, purityDb } from '../support/toneMeasures';
-import { tone, TONE_HZ, WAV_HEADER_BYTES, wavFile } from '../support/wavFile';
+import { TONE_HZ, WAV_HEADER_BYTES } from '../support/wavFile';
 
-const FIXTURES = join(__dirname, '../fixtures/audio');
-const fixture = (name) => readFileSync(join(FIXTURES, name));
-const wav = (options) => wavFile({ seconds: 0.1, ...options });
 const copyCount = (page) =>
   page.evaluate(async () => (await (await caches.open('gyrefold-picked-files')).keys()).length);
-
-const ORDINARY_FILES = [
-  ...readdirSync(FIXTURES).map((name) => ({ name, buffer: fixture(name) })),
-  { name: 'u8.wav', buffer: wav({ format: 'u8', sampleRateHz: 8000, channelCount: 1 }) },
-  { name: 'S16.WAV', buffer: wav({ sampleRateHz: 44100 }) },
-  { name: 's24.wav', buffer: wav({ format: 's24', sampleRateHz: 192000 }) },
-  { name: 's32 with no extension', buffer: wav({ format: 's32', sampleRateHz: 88200 }) },
-  { name: 'float named.mp3', mimeType: 'audio/mpeg', buffer: wav({ format: 'float' }) },
-  { name: 'aiff named.wav', mimeType: 'audio/wav', buffer: fixture('s16-44k-stereo.aiff') },
-  {
-    name: 'centre of 7.1.wav',
-    buffer: wav({ channelCount: 8, signal: (timeS, channel) => (channel === 2 ? 3 * tone(timeS) : 0) }),
-  },
-];
 
 test('ordinary files loop at the right pitch on both sides', async ({ page }) => {
   const output = await openAudioSource(page, { bypass: true });
@@ -52,7 +34,7 @@ test('ordinary files loop at the right pitch on both sides', async ({ page }) =>
 
 test('a picked file is still there after a restart, and waits for Play', async ({ page }) => {
   const output = await openAudioSource(page);
-  await loadFile(page, { name: '<b>Take 1.wav', buffer: wav() });
+  await loadFile(page, { name: '<b>Take 1.wav', buffer: createShortWav() });
   await button(page, 'Play').click();
   await output.untilSounding();
 
@@ -72,20 +54,10 @@ test('a picked file is still there after a restart, and waits for Play', async (
 test('a bad file is refused unheard, falls back to unmonitored input, and costs no good file', async ({
   page,
 }) => {
-  const random = seededRandom(5);
-  const noise = Buffer.from(Array.from({ length: 200_000 }, () => 256 * random()));
-  const badFiles = {
-    'empty.wav': Buffer.alloc(0),
-    'letter.txt': Buffer.from('Dear band, the rehearsal is on Friday.'),
-    'noise.mp3': noise,
-    'cut short.m4a': fixture('aac-44k-stereo.m4a').subarray(0, 2000),
-    'cut short.aiff': fixture('s16-44k-stereo.aiff').subarray(0, 40),
-    'overwritten.wav': Buffer.concat([wav({ format: 'float' }).subarray(0, WAV_HEADER_BYTES), noise]),
-  };
   const output = await openAudioSource(page);
-  await loadFile(page, { name: 'good.wav', buffer: wav({ signal: () => 0 }) });
+  await loadFile(page, { name: 'good.wav', buffer: createShortWav({ signal: () => 0 }) });
 
-  for (const [name, buffer] of Object.entries(badFiles)) {
+  for (const { name, buffer } of INVALID_FILES) {
     await button(page, 'Play').click();
     await pickFile(page, { name, buffer });
     await expect(page.getByText("This file can't be played."), name).toBeVisible();
@@ -102,7 +74,7 @@ test('a file over the limit is refused with the reason, neither decoded nor copi
   page,
 }, testInfo) => {
   const dataBytes = 25 * 60 * 48000 * 4;
-  const header = wav().subarray(0, WAV_HEADER_BYTES);
+  const header = createShortWav().subarray(0, WAV_HEADER_BYTES);
   header.writeUInt32LE(dataBytes + 36, 4);
   header.writeUInt32LE(dataBytes, 40);
   const path = testInfo.outputPath('25 minutes.wav');

@@ -1,9 +1,9 @@
-import { chunk } from 'lodash-es';
 import { correlation, peakOf, rmsDb } from '../sound/support/levels';
 import { button, loadFile, openAudioSource, radio } from '../support/audioSourcePage';
 import { expect, test } from '../support/browserTest';
+import { createTrebleWav, measureTremolo } from '../support/measureTremolo';
 import { listen } from '../support/outputTap';
-import { pitchHz, sharpestCorner } from '../support/toneMeasures';
+import { sharpestCorner } from '../support/toneMeasures';
 import { tone, TONE_LEVEL, wavFile } from '../support/wavFile';
 
 const ENGINE = '**/*.wasm';
@@ -27,8 +27,7 @@ test('one tap on Play sounds the organ, even before the engine has loaded', asyn
 
 test('on Fast, a steady tone leaves the loudspeaker pulsing at the speed of its rotor', async ({ page }) => {
   const output = await openAudioSource(page);
-  const signal = (timeS) => 0.25 * Math.sin(2 * Math.PI * 10_000 * timeS);
-  await loadFile(page, { name: 'tone.wav', buffer: wavFile({ seconds: 1, signal }) });
+  await loadFile(page, { name: 'tone.wav', buffer: createTrebleWav(1) });
   await button(page, 'Back').click();
   await radio(page, 'Fast').click();
   await page.getByRole('slider', { name: 'Room Mix' }).press('Home');
@@ -37,11 +36,9 @@ test('on Fast, a steady tone leaves the loudspeaker pulsing at the speed of its 
   await output.take(0.2);
 
   const { left, sampleRateHz } = await output.record(1.5);
-  const envelope = chunk(left, 128).map((block) => peakOf(block));
-  const [low, high] = [Math.min(...envelope), Math.max(...envelope)];
-  expect(low / high).toBeCloseTo(0.5, 1);
-  const swing = envelope.map((level) => level - (low + high) / 2);
-  expect(pitchHz(swing, sampleRateHz / 128)).toBeCloseTo(6.5, 1);
+  const { rateHz, minToMaxRatio } = measureTremolo(left, sampleRateHz);
+  expect(minToMaxRatio).toBeCloseTo(0.5, 1);
+  expect(rateHz).toBeCloseTo(6.5, 1);
 });
 
 test('starting, looping, pausing and changing the source make no click', async ({ page }) => {

@@ -16,6 +16,29 @@ gboolean takeKeyboardOnClick(GtkWidget* /*content*/, GdkEvent* /*click*/, const 
   return GDK_EVENT_PROPAGATE;
 }
 
+/// `None` for the root window.
+Window getParentWindow(Display* display, Window window) {
+  Window root = None;
+  Window parent = None;
+  Window* children = nullptr;
+  unsigned childCount = 0;
+  XQueryTree(display, window, &root, &parent, &children, &childCount);
+  XFree(children);
+  return parent;
+}
+
+/// The nearest ancestor that selects key events. XSendEvent's own propagation does not update the event's
+/// `window` field, by which toolkits dispatch it.
+Window findKeyListener(Display* display, Window editorWindow) {
+  const Window hostWindow = getParentWindow(display, editorWindow);
+  for (Window window = hostWindow; window != None; window = getParentWindow(display, window)) {
+    XWindowAttributes attributes{};
+    XGetWindowAttributes(display, window, &attributes);
+    if ((attributes.all_event_masks & KeyPressMask) != 0) return window;
+  }
+  return hostWindow;
+}
+
 }  // namespace
 
 PlugWindow::PlugWindow(Window editorWindow, GtkWidget* content)
@@ -65,26 +88,15 @@ void PlugWindow::takeKeyboard() const {
 
 void PlugWindow::passSpaceToHost() const {
   XEvent event{};
-  event.xkey.window = hostWindow();
+  event.xkey.window = findKeyListener(display_, editorWindow_);
   event.xkey.root = gdk_x11_get_default_root_xwindow();
   event.xkey.same_screen = True;
   event.xkey.keycode = XKeysymToKeycode(display_, XK_space);
   event.xkey.state = gdk_keymap_get_modifier_state(gdk_keymap_get_for_display(gtk_widget_get_display(plug_)));
   for (const int type : {KeyPress, KeyRelease}) {
     event.type = type;
-    // X passes it up to the first of the host's windows that listens for keys.
-    XSendEvent(display_, event.xkey.window, True, KeyPressMask | KeyReleaseMask, &event);
+    XSendEvent(display_, event.xkey.window, False, KeyPressMask | KeyReleaseMask, &event);
   }
-}
-
-Window PlugWindow::hostWindow() const {
-  Window root = None;
-  Window parent = None;
-  Window* children = nullptr;
-  unsigned childCount = 0;
-  XQueryTree(display_, editorWindow_, &root, &parent, &children, &childCount);
-  XFree(children);
-  return parent;
 }
 
 }  // namespace gyrefold

@@ -21,8 +21,6 @@ class PlugWindow {
   void passSpaceToHost() const;
 
  private:
-  [[nodiscard]] Window hostWindow() const;
-
   Display* display_;
   Window editorWindow_;
   GtkWidget* content_;

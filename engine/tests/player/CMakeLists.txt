@@ -1,0 +1,3 @@
+gyrefold_add_test(player_tests CorruptFileTest.cpp KeyValueStoreTest.cpp StandaloneShellTest.cpp)
+gyrefold_compile_as_one(player_tests)
+gyrefold_sanitize(player_tests address,undefined gyrefold_player gyrefold_control)

@@ -1,0 +1,101 @@
+#include "tests/support/HostWindow.h"
+
+#include <stdexcept>
+
+#include "tests/support/MessageThread.h"
+
+// Xlib's macros collide with JUCE's identifiers, so it comes last.
+#include <X11/Xlib.h>
+
+namespace gyrefold::test {
+namespace {
+
+constexpr std::uint32_t kFirstBandColour = 0xFFFF8A5B;
+
+class WindowFrame final : public juce::Component {
+ public:
+  void childBoundsChanged(Component* editor) override { setSize(editor->getWidth(), editor->getHeight()); }
+  void paint(juce::Graphics& graphics) override { graphics.fillAll(juce::Colours::black); }
+};
+
+template <typename Predicate>
+juce::Rectangle<int> findMatchingBounds(juce::Rectangle<int> searchArea, Predicate isMatch) {
+  juce::Rectangle<int> bounds;
+  for (int y = 0; y < searchArea.getHeight(); y += 2) {
+    for (int x = 0; x < searchArea.getWidth(); x += 2) {
+      if (isMatch(x, y)) bounds = bounds.getUnion({x, y, 1, 1});
+    }
+  }
+  return bounds;
+}
+
+}  // namespace
+
+HostWindow::HostWindow(HostedPlugin& plugin) {
+  // Without a window manager JUCE uses undefined atoms, and Xlib's default handler exits on BadAtom.
+  XSetErrorHandler([](Display*, XErrorEvent*) { return 0; });
+  runOnMessageThread([&] {
+    editor_.reset(plugin->createEditorIfNeeded());
+    editor_->addKeyListener(this);
+    frame_ = std::make_unique<WindowFrame>();
+    frame_->setOpaque(true);
+    frame_->setBounds(editor_->getLocalBounds());
+    frame_->addToDesktop(0);
+    frame_->setVisible(true);
+    frame_->addAndMakeVisible(*editor_);
+  });
+}
+
+HostWindow::~HostWindow() {
+  runOnMessageThread([this] {
+    editor_.reset();
+    frame_.reset();
+  });
+}
+
+EditorSize HostWindow::getSize() const {
+  EditorSize size{};
+  runOnMessageThread([&] { size = {frame_->getWidth(), frame_->getHeight()}; });
+  return size;
+}
+
+void HostWindow::setSize(EditorSize size) const {
+  runOnMessageThread([&] { editor_->setSize(size.width, size.height); });
+}
+
+juce::Image HostWindow::takeScreenshot() const {
+  juce::Image screenshot;
+  runOnMessageThread([&] {
+    screenshot =
+        juce::SoftwareImageType().convert(juce::createSnapshotOfNativeWindow(frame_->getWindowHandle()));
+  });
+  return screenshot;
+}
+
+juce::Rectangle<int> HostWindow::findFirstBandBounds() const {
+  const juce::Image screenshot = takeScreenshot();
+  const juce::Image::BitmapData pixels(screenshot, juce::Image::BitmapData::readOnly);
+  return findMatchingBounds(screenshot.getBounds(), [&](int x, int y) {
+    return pixels.getPixelColour(x, y).getARGB() == kFirstBandColour;
+  });
+}
+
+juce::Rectangle<int> findChangedBounds(const juce::Image& before, const juce::Image& after) {
+  const juce::Image::BitmapData pixelsBefore(before, juce::Image::BitmapData::readOnly);
+  const juce::Image::BitmapData pixelsAfter(after, juce::Image::BitmapData::readOnly);
+  return findMatchingBounds(before.getBounds().getIntersection(after.getBounds()), [&](int x, int y) {
+    return pixelsBefore.getPixelColour(x, y) != pixelsAfter.getPixelColour(x, y);
+  });
+}
+
+void runXdotool(const juce::String& commands) {
+  juce::ChildProcess process;
+  const bool hasStarted = process.start("xdotool " + commands);
+  const juce::String output = process.readAllProcessOutput();
+  if (!hasStarted || !process.waitForProcessToFinish(-1) || process.getExitCode() != 0) {
+    throw std::runtime_error(
+        ("xdotool " + commands + " failed, or is not installed: " + output).toStdString());
+  }
+}
+
+}  // namespace gyrefold::test
