@@ -6,6 +6,7 @@ const MODULES_TO_TRANSFORM = [
   'immer',
   'lodash-es',
   'marked',
+  'plist',
   'react-redux',
   'uuid',
 ];

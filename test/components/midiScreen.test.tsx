@@ -1,25 +1,20 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { pass, renderApp } from '../support/renderApp';
-
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await pass(1000);
-}
+import { act, screen } from '@testing-library/react-native';
+import { pass, pressControl, renderApp } from '../support/renderApp';
 
 async function openMidiScreen(overrides?) {
   const app = await renderApp(overrides);
-  await press('button', 'More');
-  await press('button', 'MIDI');
+  await pressControl('button', 'More');
+  await pressControl('button', 'MIDI');
   const sent = (type) => app.engine.commands.findLast((command) => command.type === type);
   return { ...app, sent };
 }
 
 test('options and mappings reach the engine, and are still there after a restart', async () => {
   const { engine, sent, settingsStorage, unmount } = await openMidiScreen();
-  await press('radio', 'Momentary');
-  await press('switch', 'Reversed polarity');
-  await press('button', 'Remove mapping: Speed Mode');
-  await press('button', 'Learn: Brake pedal');
+  await pressControl('radio', 'Momentary');
+  await pressControl('switch', 'Reversed polarity');
+  await pressControl('button', 'Remove mapping: Speed Mode');
+  await pressControl('button', 'Learn: Brake pedal');
   act(() => engine.emit({ type: 'midiLearned', controller: 67 }));
   await pass(1000);
 
@@ -39,8 +34,8 @@ test('options and mappings reach the engine, and are still there after a restart
   expect(restarted.sent('setMidi').settings).toEqual(settings);
   expect(screen.getByText('CC 67')).toBeOnTheScreen();
 
-  await press('button', 'Learn: Speed pedal');
+  await pressControl('button', 'Learn: Speed pedal');
   expect(restarted.sent('setMidiLearning').on).toBe(true);
-  await press('button', 'Back');
+  await pressControl('button', 'Back');
   expect(restarted.sent('setMidiLearning').on).toBe(false);
 });
