@@ -37,11 +37,11 @@ class Chain final : public AnyChain {
     timeline_.prepare(sampleRateHz);
     crossover_.prepare(sampleRateHz);
     rotors_.prepare(sampleRateHz);
-    bands_.lines.prepare(2 * rotors_.centreFrames());
+    bands_.lines.prepare(rotors_.doppler().longestDelayFrames());
     amp_.prepare(filters, sampleRateHz);
     room_.prepare(sampleRateHz);
-    blend_.prepare(filters, rotors_.centreFrames());
-    latencyFrames_ = rotors_.centreFrames() + filters.delayFrames;
+    blend_.prepare(filters, rotors_.doppler().centreFrames());
+    latencyFrames_ = rotors_.doppler().centreFrames() + filters.delayFrames;
     input_.prepare(latencyFrames_);
   }
 
@@ -49,7 +49,6 @@ class Chain final : public AnyChain {
     input_.reset();
     crossover_.reset();
     bands_.lines.reset();
-    bands_.peaks = Quad{};
     rotors_.reset();
     amp_.reset();
     room_.reset();
@@ -95,7 +94,7 @@ class Chain final : public AnyChain {
   void beginBlock() noexcept {
     if (!hasStarted_) start();
     if (controlsChanged_) aim(glideBlocks_);
-    rotors_.beginBlock(std::exchange(bands_.peaks, Quad{}), timeline_);
+    rotors_.beginBlock(timeline_);
     beginStages();
     tailLeft_ -= tailPerBlock_;
     framesToCome_ = kBlockFrames;

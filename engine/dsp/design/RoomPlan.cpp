@@ -74,7 +74,7 @@ RoomPlan planRoom(double sampleRateHz, std::size_t fewestFrames) {
   }
 
   const double dampingGain = planDamping(plan, sampleRateHz);
-  const double mixingGain = std::sqrt(kLineCount);
+  const double mixingGain = std::sqrt(double{RoomPlan::kGroupSize});
   double powerKept = 0.0;
   for (std::size_t line = 0; line < RoomPlan::kLineCount; ++line) {
     const double seconds = static_cast<double>(plan.lineFrames.back()[line]) / sampleRateHz;

@@ -13,7 +13,8 @@ inline constexpr std::array<double, 3> kRoomDecaySeconds{0.5, 1.2, 2.6};
 /// The three sizes are one room at three scales, with the same walls. So only the lengths differ, and a
 /// change of size keeps the tail and its loudness.
 struct RoomPlan {
-  static constexpr std::size_t kLineCount = 16;
+  static constexpr std::size_t kGroupSize = 4;
+  static constexpr std::size_t kLineCount = kGroupSize * kGroupSize;
   static constexpr std::size_t kDiffuserCount = 8;
   static constexpr std::size_t kMostDampingFrames = 8;
 

@@ -44,12 +44,7 @@ class Vectors {
   explicit Vectors(Span span) noexcept : span_(span) {}
 
   [[nodiscard]] Step begin() const noexcept {
-    Floats frames{};
-    GYREFOLD_UNROLL
-    for (std::size_t lane = 0; lane < kLanes; ++lane) {
-      const std::size_t frame = lane / kValuesPerFrame;
-      frames[lane] = static_cast<float>(frame);
-    }
+    const auto frames = __builtin_convertvector(laneNumbers() / int{kValuesPerFrame}, Floats);
     return {0, frames + static_cast<float>(static_cast<int>(span_.offset))};
   }
 
@@ -59,9 +54,17 @@ class Vectors {
   Span span_;
 };
 
-/// True in the lanes that belong to the span.
-inline Integers isWithin(Span span, Floats time) noexcept {
-  return time < static_cast<float>(static_cast<int>(span.end()));
+/// A span's last vector, with zeros in the lanes that run past the span.
+inline Floats withoutSpareLanes(Floats last, Span span) noexcept {
+  const auto lastLane = static_cast<std::int32_t>((span.count - 1) % kLanes);
+  return laneNumbers() > lastLane ? Floats{} : last;
+}
+
+inline void silence(Stereo& audio, Span span) noexcept {
+  for (const auto [index, time] : Vectors(span)) {
+    store(&audio.left[index], Floats{});
+    store(&audio.right[index], Floats{});
+  }
 }
 
 inline void interleave(const Stereo& audio, float* frames, Span span) noexcept {

@@ -4,58 +4,61 @@
 
 namespace gyrefold::GYREFOLD_BUILD {
 
-/// Delay lines that advance together. Each is a ring of whole blocks followed by a copy of its beginning,
-/// so a span can be written or read without wrapping.
-template <std::size_t kLineCount>
+inline constexpr std::size_t kCacheLineFloats = 16;
+
+/// Delay lines that advance together. Each is a ring of whole blocks followed by a copy of its beginning, so
+/// that a span can be written, and `kReadableFrames` read, without wrapping.
+template <std::size_t kLineCount, std::size_t kReadableFrames = kBlockFrames + kCacheLineFloats>
 class DelayBank {
  public:
   void prepare(std::size_t longestDelayFrames) {
-    ringFrames_ = ((longestDelayFrames + kMarginFrames) / kBlockFrames + 2) * kBlockFrames;
-    lineFrames_ = ringFrames_ + kCopiedFrames;
-    memory_.resize(kLineCount * lineFrames_ / kMarginFrames);
+    // A span and its spare lanes are written before the oldest samples are read.
+    const std::size_t neededFrames = longestDelayFrames + kBlockFrames + kLanes;
+    ringFrames_ = (neededFrames / kBlockFrames + 1) * kBlockFrames;
+    lineFrames_ = ringFrames_ + kReadableFrames;
+    memory_ = std::vector<CacheLine>(kLineCount * lineFrames_ / kCacheLineFloats);
+    blockStart_ = 0;
   }
 
   void reset() noexcept {
     for (std::size_t line = 0; line < kLineCount; ++line) clear(line);
-    blockStart_ = 0;
   }
 
   void clear(std::size_t line) noexcept { std::fill_n(samples() + line * lineFrames_, lineFrames_, 0.0F); }
-
-  [[nodiscard]] float* write(std::size_t line, Span span) noexcept {
-    return samples() + line * lineFrames_ + blockStart_ + span.offset;
-  }
-
-  /// Call once the span is written. Until then, only delays of a block or more can be read.
-  void commit() noexcept {
-    if (blockStart_ >= kCopiedFrames) return;
-    for (std::size_t line = 0; line < kLineCount; ++line) {
-      float* ring = samples() + line * lineFrames_;
-      const std::size_t end = std::min(blockStart_ + kBlockFrames, kCopiedFrames);
-      for (std::size_t index = blockStart_; index < end; index += kLanes) {
-        store(ring + ringFrames_ + index, load(ring + index));
-      }
-    }
-  }
-
-  /// A block's worth of samples and the margin, from `delayFrames` before a frame of this block.
-  [[nodiscard]] const float* read(std::size_t line, std::size_t frame,
-                                  std::size_t delayFrames) const noexcept {
-    const std::size_t now = blockStart_ + frame;
-    return samples() + line * lineFrames_ + (now < delayFrames ? now + ringFrames_ : now) - delayFrames;
-  }
 
   void beginBlock() noexcept {
     blockStart_ += kBlockFrames;
     if (blockStart_ == ringFrames_) blockStart_ = 0;
   }
 
- private:
-  /// Room for spare lanes and short filters. As one cache line, it also keeps the lines in different sets.
-  static constexpr std::size_t kMarginFrames = 16;
-  static constexpr std::size_t kCopiedFrames = kBlockFrames + kMarginFrames;
+  [[nodiscard]] float* write(std::size_t line, Span span) noexcept {
+    return samples() + line * lineFrames_ + blockStart_ + span.offset;
+  }
 
-  struct alignas(kMarginFrames * sizeof(float)) CacheLine : std::array<float, kMarginFrames> {};
+  /// Call once the span is written. Until then, only delays of a block or more can be read.
+  void commit(Span span) noexcept {
+    if (blockStart_ >= kReadableFrames) return;
+    const std::size_t ringFrames = ringFrames_;
+    const std::size_t end = std::min(blockStart_ + span.end(), kReadableFrames);
+    for (std::size_t index = blockStart_ + span.offset / kLanes * kLanes; index < end; index += kLanes) {
+      float* sample = samples() + index;
+      GYREFOLD_UNROLL
+      for (std::size_t line = 0; line < kLineCount; ++line) {
+        float* const original = sample + line * (ringFrames + kReadableFrames);
+        store(original + ringFrames, load(original));
+      }
+    }
+  }
+
+  [[nodiscard]] const float* read(std::size_t line, Span span, std::size_t delayFrames) const noexcept {
+    const std::size_t now = blockStart_ + span.offset;
+    return samples() + line * lineFrames_ + ((now < delayFrames ? now + ringFrames_ : now) - delayFrames);
+  }
+
+ private:
+  static_assert(kReadableFrames % kCacheLineFloats == 0 && kReadableFrames <= 2 * kBlockFrames);
+
+  struct alignas(kCacheLineFloats * sizeof(float)) CacheLine : std::array<float, kCacheLineFloats> {};
 
   [[nodiscard]] float* samples() noexcept { return reinterpret_cast<float*>(memory_.data()); }
   [[nodiscard]] const float* samples() const noexcept {

@@ -10,8 +10,9 @@ class PeakMeter {
   void note(Floats levels) noexcept { store(peaks_.data(), max(load(peaks_.data()), levels)); }
 
   float take() noexcept {
-    const auto peaks = std::exchange(peaks_, {});
-    return *std::max_element(peaks.begin(), peaks.end());
+    const float peak = largestLane(load(peaks_.data()));
+    store(peaks_.data(), Floats{});
+    return peak;
   }
 
  private:

@@ -7,6 +7,7 @@ namespace gyrefold::GYREFOLD_BUILD {
 /// Stands in for the time in a block where nothing moves, so that one loop compiles with and without ramps.
 struct Steady {
   void operator+=(float /*frames*/) const noexcept {}
+  Steady operator-(float /*frames*/) const noexcept { return {}; }
 };
 
 /// The time at a span's first frame, for loops that go a frame at a time.
@@ -41,5 +42,9 @@ class Ramp {
   Value end_{};
   Value perFrame_{};
 };
+
+inline void addFrames(float* sum, const Interleaved& frames, Ramp<float> gain, Span span) noexcept {
+  for (const auto [index, time] : Vectors<2>(span)) add(sum + index, gain.at(time) * load(&frames[index]));
+}
 
 }  // namespace gyrefold::GYREFOLD_BUILD

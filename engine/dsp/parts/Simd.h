@@ -40,6 +40,17 @@ inline Vector broadcast(float value) noexcept {
   return value - Vector{};
 }
 
+inline Integers laneNumbers() noexcept {
+#ifdef GYREFOLD_AVX2
+  return Integers{0, 1, 2, 3, 4, 5, 6, 7};
+#else
+  return Integers{0, 1, 2, 3};
+#endif
+}
+
+/// Minus zero, which the compiler may leave out of a sum. It has to add plus zero.
+inline Floats emptySum() noexcept { return -Floats{}; }
+
 template <class Vector = Floats>
 inline Vector load(const float* source) noexcept {
   Vector vector;
@@ -50,6 +61,10 @@ inline Vector load(const float* source) noexcept {
 template <class Vector>
 inline void store(float* destination, Vector vector) noexcept {
   std::memcpy(destination, &vector, sizeof vector);
+}
+
+inline void add(float* destination, Floats vector) noexcept {
+  store(destination, load(destination) + vector);
 }
 
 /// For memory that may end within a vector. Missing lanes are zero.
@@ -108,6 +123,8 @@ inline Floats sqrt(Floats vector) noexcept {
 #endif
 }
 
+inline constexpr unsigned kAllLanes = (1U << kLanes) - 1;
+
 /// One bit for each lane in which a comparison holds, the first lane lowest.
 inline unsigned lanesWhere(Integers holds) noexcept {
 #if defined(GYREFOLD_AVX2)
@@ -151,6 +168,17 @@ inline void storeFrame(float* frame, Quad quad) noexcept { std::memcpy(frame, &q
 template <int... kPicks>
 inline Quad shuffle(Quad quad) noexcept {
   return __builtin_shufflevector(quad, quad, kPicks...);
+}
+
+inline float largestLane(Floats vector) noexcept {
+  Quad quad = max(__builtin_shufflevector(vector, vector, 0, 1, 2, 3),
+                  __builtin_shufflevector(vector, vector, kLanes - 4, kLanes - 3, kLanes - 2, kLanes - 1));
+  quad = max(quad, shuffle<2, 3, 0, 1>(quad));
+  return max(quad, shuffle<1, 0, 3, 2>(quad))[0];
+}
+
+inline Quad upperHalves(Quad first, Quad second) noexcept {
+  return __builtin_shufflevector(first, second, 2, 3, 6, 7);
 }
 
 struct FloatsPair {

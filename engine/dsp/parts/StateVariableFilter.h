@@ -20,9 +20,9 @@ struct FilterTuning {
   Ramp<Quad> carry;
 
   void moveTo(Quad warped, Quad damping) noexcept {
-    const Quad scale = 1.0F / (1.0F + warped * (warped + damping));
+    const Quad scale = 2.0F / (1.0F + warped * (warped + damping));
     pull.moveTo(warped * warped * scale);
-    carry.moveTo(2.0F * scale);
+    carry.moveTo(scale);
   }
 };
 
@@ -30,6 +30,7 @@ struct FilterTuning {
 /// continuous when the tuning moves.
 class StateVariableFilter {
  public:
+  /// Both are doubled, which saves a product here and costs the callers none.
   struct Outputs {
     Quad low;
     Quad slope;  ///< The band-pass output times the integrator gain.
@@ -37,11 +38,11 @@ class StateVariableFilter {
 
   template <class Time>
   Outputs process(Quad input, const FilterTuning& tuning, Time time) noexcept {
-    const Quad slope = momentum_ + tuning.pull.at(time) * (input - level_);
-    const Quad low = level_ + slope;
+    const Quad before = level_;
+    const Quad slope = momentum_ + tuning.pull.at(time) * (input - before);
     momentum_ = tuning.carry.at(time) * slope - momentum_;
-    level_ = low + slope;
-    return {low, slope};
+    level_ += slope;
+    return {before + level_, slope};
   }
 
   void flush() noexcept {

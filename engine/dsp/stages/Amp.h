@@ -1,18 +1,22 @@
 #pragma once
 
-#include "dsp/stages/amp/CleanChannel.h"
+#include "dsp/stages/amp/Curves.h"
+#include "dsp/stages/amp/DcRemover.h"
 #include "dsp/stages/amp/Drive.h"
 #include "dsp/stages/amp/Equaliser.h"
-#include "dsp/stages/amp/HotChannel.h"
+#include "dsp/stages/amp/LinearPath.h"
 
 namespace gyrefold::GYREFOLD_BUILD {
 
-/// Clean or Hot drive, then the equaliser. The two channels are in phase, so a change of type is a crossfade.
+/// Clean or Hot drive, then the equaliser. Clean is the linear path plus a residual, and Hot a curve alone.
+/// All three are in phase, so a change of type is a crossfade.
 class Amp {
  public:
   void prepare(const OversamplingFilters& filters, double sampleRateHz) noexcept {
-    clean_.prepare(filters, sampleRateHz);
-    hot_.prepare(filters, sampleRateHz);
+    clean_.prepare(filters);
+    hot_.prepare(filters);
+    dcRemover_.prepare(sampleRateHz);
+    linearPath_.prepare(filters);
     equaliser_.prepare(sampleRateHz);
   }
 
@@ -20,6 +24,8 @@ class Amp {
     input_.reset();
     clean_.reset();
     hot_.reset();
+    dcRemover_.reset();
+    linearPath_.stop();
     equaliser_.reset();
   }
 
@@ -38,24 +44,37 @@ class Amp {
     }
     clean_.beginBlock();
     hot_.beginBlock();
+    dcRemover_.beginBlock();
+    linearPath_.beginBlock();
     equaliser_.beginBlock();
   }
 
   void process(Stereo& audio, Span span) noexcept {
     interleave(audio, input_.now(), span);
     for (const auto [index, time] : Vectors<2>(span)) store(&output_[index], Floats{});
-    clean_.addTo(output_, input_.now(), span);
-    hot_.addTo(output_, input_.now(), span);
+    const bool isClipping = clean_.addTo(output_, input_.now(), span);
+    const bool isHot = hot_.addTo(output_, input_.now(), span);
+    dcRemover_.process(output_, isClipping || isHot, span);
+    addLinearPath(span);
     equaliser_.process(output_, span);
     input_.advance(span);
     deinterleave(output_, audio, span);
   }
 
  private:
+  void addLinearPath(Span span) noexcept {
+    if (clean_.gain().staysAt(0.0F)) return linearPath_.stop();
+    linearPath_.process(input_.now(), linear_, span);
+    addFrames(output_.data(), linear_, clean_.gain(), span);
+  }
+
   History<kRunUpFrames, 2> input_;
+  Interleaved linear_{};
   Interleaved output_{};
-  Drive<CleanChannel> clean_;
-  Drive<HotChannel> hot_;
+  Drive<CleanResidual> clean_;
+  Drive<HotCurve> hot_;
+  DcRemover dcRemover_;
+  LinearPath linearPath_;
   Equaliser equaliser_;
   Glide driveDb_;
   Glide hotShare_;

@@ -8,11 +8,11 @@ static_assert(kBandCount == 4, "A Quad holds one value for each band.");
 
 /// What the crossover hands to the rotors.
 struct Bands {
-  /// The recent past of band 0 left, band 0 right, band 1 left and so on.
-  DelayBank<2 * kBandCount> lines;
+  /// A rotor's delay changes by well under half a frame each frame, so it reads under two blocks in one.
+  static constexpr std::size_t kReadableFrames = 2 * kBlockFrames;
 
-  /// Each band's highest level in this block so far, of the louder side.
-  Quad peaks{};
+  /// The recent past of band 0 left, band 0 right, band 1 left and so on.
+  DelayBank<2 * kBandCount, kReadableFrames> lines;
 
   /// Where each band ends, in cycles a frame.
   Quad upperEdgeCycles{};

@@ -15,7 +15,7 @@ class Blend {
     centreFrames_ = centreFrames;
   }
 
-  void reset() noexcept { isRunning_ = false; }
+  void reset() noexcept { linearPath_.stop(); }
 
   void aim(const Controls& controls, int blocks) noexcept {
     dryShare_.aim(1.0F - controls.share(ParameterId::blendPct), blocks);
@@ -26,8 +26,8 @@ class Blend {
   void beginBlock() noexcept {
     dryShare_.advance();
     solo_.advance();
-    if (dryShare_.staysAt(0.0F)) isRunning_ = false;
-    if (isRunning_) linearPath_.beginBlock();
+    if (dryShare_.staysAt(0.0F)) linearPath_.stop();
+    linearPath_.beginBlock();
   }
 
   void process(const Bands& bands, Stereo& audio, Span span) noexcept {
@@ -35,8 +35,6 @@ class Blend {
     if (dryShare.staysAt(0.0F)) return;
 
     sumBands(bands, span);
-    if (!isRunning_) linearPath_.start(dry_.data());
-    isRunning_ = true;
     linearPath_.process(dry_.data(), dry_, span);
 
     for (const auto [index, time] : Vectors(span)) {
@@ -50,7 +48,7 @@ class Blend {
   void sumBands(const Bands& bands, Span span) noexcept {
     std::array<const float*, 2 * kBandCount> lines{};
     for (std::size_t line = 0; line < lines.size(); ++line) {
-      lines[line] = bands.lines.read(line, span.offset, centreFrames_ + LinearPath::kInputDelayFrames);
+      lines[line] = bands.lines.read(line, span, centreFrames_);
     }
     for (const auto [index, time] : Vectors(span)) {
       Floats left{};
@@ -72,7 +70,6 @@ class Blend {
   std::size_t centreFrames_ = 0;
   Glide dryShare_;
   Glides<kBandCount> solo_;
-  bool isRunning_ = false;
 };
 
 }  // namespace gyrefold::GYREFOLD_BUILD

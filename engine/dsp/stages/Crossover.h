@@ -49,15 +49,14 @@ class Crossover {
     }
     deliver(lower_, 0, bands, span);
     deliver(upper_, 1, bands, span);
-    bands.lines.commit();
+    bands.lines.commit(span);
     bands.upperEdgeCycles = edgeCycles_;
-    const Quad lower = max(lowerPeaks_, shuffle<1, 0, 3, 2>(lowerPeaks_));
-    const Quad upper = max(upperPeaks_, shuffle<1, 0, 3, 2>(upperPeaks_));
-    bands.peaks = max(bands.peaks, Quad{lower[0], upper[1], lower[2], upper[3]});
   }
 
  private:
   using Instants = std::array<Quad, kBlockFrames>;
+
+  static constexpr std::size_t kLag = 2;
 
   struct SplitTuning {
     FilterTuning filter;
@@ -65,7 +64,7 @@ class Crossover {
 
     void moveTo(Quad warped) noexcept {
       filter.moveTo(warped, broadcast<Quad>(kButterworthDamping));
-      slopeToAllPass.moveTo(-2.0F * kButterworthDamping / warped);
+      slopeToAllPass.moveTo(-kButterworthDamping / warped);
     }
   };
 
@@ -92,22 +91,23 @@ class Crossover {
   template <class Time>
   void filter(Span span, Time time) noexcept {
     auto filters = filters_;
-    Quad lowerPeaks{};
-    Quad upperPeaks{};
-    for (std::size_t frame = 0; frame < span.count; ++frame, time += 1.0F) {
-      const Section middle =
-          linkwitzRiley(loadFrame(&input_[2 * frame]), filters[0], filters[1], middle_, time);
-      const Quad halves = middle.allPass * Quad{0, 0, 1, 1} + middle.low * Quad{1, 1, -1, -1};
-      const Quad inPhase = butterworth(halves, filters[2], opposite_, time).allPass;
-      const Section outer = linkwitzRiley(inPhase, filters[3], filters[4], outer_, time);
-      lower_[frame] = outer.low;
-      upper_[frame] = outer.allPass - outer.low;
-      lowerPeaks = max(lowerPeaks, abs(lower_[frame]));
-      upperPeaks = max(upperPeaks, abs(upper_[frame]));
+    for (std::size_t step = 0; step < span.count + 2 * kLag; ++step, time += 1.0F) {
+      if (const std::size_t frame = step; frame < span.count) [[likely]] {
+        const Section middle =
+            linkwitzRiley(loadFrame(&input_[2 * frame]), filters[0], filters[1], middle_, time);
+        halves_[frame] = middle.allPass * Quad{0, 0, 1, 1} + middle.low * (Quad{1, 1, -1, -1} / 4.0F);
+      }
+      if (const std::size_t frame = step - kLag; frame < span.count) [[likely]] {
+        halves_[frame] = butterworth(halves_[frame], filters[2], opposite_, time - float{kLag}).allPass;
+      }
+      if (const std::size_t frame = step - 2 * kLag; frame < span.count) [[likely]] {
+        const Section outer =
+            linkwitzRiley(halves_[frame], filters[3], filters[4], outer_, time - float{2 * kLag});
+        lower_[frame] = outer.low / 4.0F;
+        upper_[frame] = outer.allPass - outer.low / 4.0F;
+      }
     }
     filters_ = filters;
-    lowerPeaks_ = lowerPeaks;
-    upperPeaks_ = upperPeaks;
   }
 
   /// The lanes hold `band` and the band two above it.
@@ -123,10 +123,9 @@ class Crossover {
   }
 
   Interleaved input_{};
+  Instants halves_{};
   Instants lower_{};
   Instants upper_{};
-  Quad lowerPeaks_{};
-  Quad upperPeaks_{};
   std::array<StateVariableFilter, 5> filters_;
   SplitTuning middle_;
   SplitTuning opposite_;

@@ -33,7 +33,7 @@ class Input {
   void process(const float* left, const float* right, Stereo& audio, Span span) noexcept {
     const Floats peaks = max(processSide(left, untouched_.write(0, span), audio.left.data(), span),
                              processSide(right, untouched_.write(1, span), audio.right.data(), span));
-    untouched_.commit();
+    untouched_.commit(span);
     meter_.note(peaks);
     hasSound_ = lanesWhere(peaks > 0.0F) != 0;
   }
@@ -43,7 +43,7 @@ class Input {
 
   /// One side before the gain, delayed by the latency.
   [[nodiscard]] const float* untouched(std::size_t side, Span span) const noexcept {
-    return untouched_.read(side, span.offset, latencyFrames_);
+    return untouched_.read(side, span, latencyFrames_);
   }
 
   float takePeak() noexcept { return meter_.take(); }

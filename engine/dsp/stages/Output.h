@@ -34,13 +34,15 @@ class Output {
     const Ramp bypassGain = bypassGain_.ramp();
     const bool hasBypass = !bypassGain.staysAt(0.0F);
     Floats peaks{};
+    Floats latest{};
     for (const auto [index, time] : Vectors(span)) {
       Floats samples = effectGain.at(time) * load(effect + index);
       if (hasBypass) samples += bypassGain.at(time) * load(untouched + index);
       storeAtMost(output + index, samples, span.count - index);
-      peaks = max(peaks, isWithin(span, time) ? abs(samples) : Floats{});
+      peaks = max(peaks, latest);
+      latest = abs(samples);
     }
-    meter_.note(peaks);
+    meter_.note(max(peaks, withoutSpareLanes(latest, span)));
   }
 
   PeakMeter meter_;

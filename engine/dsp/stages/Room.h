@@ -42,8 +42,8 @@ class Room {
 
   void process(Stereo& audio, Span span) noexcept {
     if (!isOpen_) return;
-    diffuser_.process(audio, send_.ramp(), wet_, span);
-    network_.process(wet_, span);
+    diffuser_.process(audio, send_.ramp(), diffused_, span);
+    network_.process(diffused_, wet_, span);
 
     const Ramp dryGain = dryGain_;
     const Ramp wetGain = wetGain_;
@@ -85,6 +85,7 @@ class Room {
   }
 
   FeedbackNetwork network_;
+  Stereo diffused_;
   Stereo wet_;
   Diffuser diffuser_;
   Glide send_;

@@ -2,6 +2,7 @@
 
 #include "dsp/parts/Glide.h"
 #include "dsp/stages/rotors/Doppler.h"
+#include "dsp/stages/rotors/Envelopes.h"
 #include "dsp/stages/rotors/Motor.h"
 
 namespace gyrefold::GYREFOLD_BUILD {
@@ -13,16 +14,12 @@ class Rotors {
     for (Motor& motor : motors_) motor.prepare(sampleRateHz);
     doppler_.prepare(sampleRateHz);
     largestSwingFrames_ = static_cast<float>(Doppler::kLargestSwingSeconds * sampleRateHz);
-    releasePerBlock_ = static_cast<float>(std::exp(-double{kBlockFrames} / (kReleaseSeconds * sampleRateHz)));
+    envelopes_.prepare(sampleRateHz);
   }
 
-  void reset() noexcept {
-    envelopes_ = broadcast<Quad>(kQuietestEnvelope);
-    meterPeaks_ = Quad{};
-  }
+  void reset() noexcept { envelopes_.reset(); }
 
-  /// The delay of a rotor that faces front or rests.
-  [[nodiscard]] std::size_t centreFrames() const noexcept { return doppler_.centreFrames(); }
+  [[nodiscard]] const Doppler& doppler() const noexcept { return doppler_; }
 
   void aim(const Controls& controls, int blocks) noexcept {
     for (std::size_t band = 0; band < kBandCount; ++band) {
@@ -40,11 +37,10 @@ class Rotors {
     drawArcs();
   }
 
-  /// Takes the bands' peaks in the block that just ended.
-  void beginBlock(Quad peaks, const Timeline& timeline) noexcept {
-    meterPeaks_ = max(meterPeaks_, peaks);
-    envelopes_ = max(max(peaks, envelopes_ * releasePerBlock_), broadcast<Quad>(kQuietestEnvelope));
-    for (std::size_t band = 0; band < kBandCount; ++band) motors_[band].advance(envelopes_[band], timeline);
+  void beginBlock(const Timeline& timeline) noexcept {
+    envelopes_.beginBlock();
+    for (std::size_t band = 0; band < kBandCount; ++band)
+      motors_[band].advance(envelopes_.getLevel(band), timeline);
     sizes_.advance();
     depths_.advance();
     pans_.advance();
@@ -53,42 +49,36 @@ class Rotors {
   }
 
   void process(const Bands& bands, Stereo& sum, Span span) noexcept {
-    for (const auto [index, time] : Vectors(span)) {
-      store(&sum.left[index], Floats{});
-      store(&sum.right[index], Floats{});
-    }
+    silence(sum, span);
     for (std::size_t band = 0; band < kBandCount; ++band) {
+      envelopes_.measurePeaks(bands, band, span);
+      if (motors_[band].hasVelocity()) envelopes_.measureIntersamplePeaks(bands, band, span);
       doppler_.read(bands, band, swingFrames_.of(band), shifted_, span);
       const Cubic leftGain = leftGains_.of(band);
       const Cubic rightGain = rightGains_.of(band);
       for (const auto [index, time] : Vectors(span)) {
-        store(&sum.left[index], load(&sum.left[index]) + leftGain.at(time) * load(&shifted_.left[index]));
-        store(&sum.right[index], load(&sum.right[index]) + rightGain.at(time) * load(&shifted_.right[index]));
+        add(&sum.left[index], leftGain.at(time) * load(&shifted_.left[index]));
+        add(&sum.right[index], rightGain.at(time) * load(&shifted_.right[index]));
       }
     }
   }
 
   /// The motors stand at the block's end, so their angles are turned back by the frames still to come.
   void report(Readings& readings, std::size_t framesToCome) noexcept {
+    const Quad peaks = envelopes_.takeMeterPeaks();
     for (std::size_t band = 0; band < kBandCount; ++band) {
       const Motor& motor = motors_[band];
       const double turns =
           motor.turns() - motor.turnsPerBlock() * static_cast<double>(framesToCome) / kBlockFrames;
       const float radians = kRadiansPerTurn * static_cast<float>(turns - std::floor(turns));
-      readings.bandPeaks[band] = meterPeaks_[band];
+      readings.bandPeaks[band] = peaks[band];
       readings.rotors[band] = {.currentHz = static_cast<float>(motor.speedHz()),
                                .phaseRad = radians < kRadiansPerTurn ? radians : 0.0F,
-                               .envelopeDb = decibelsOf(envelopes_[band])};
+                               .envelopeDb = decibelsOf(envelopes_.getLevel(band))};
     }
-    meterPeaks_ = Quad{};
   }
 
  private:
-  static constexpr double kReleaseSeconds = 0.2;
-
-  /// -120 dBFS, where the release ends.
-  static constexpr float kQuietestEnvelope = 1e-6F;
-
   /// Full Pan shifts each side's tremolo by a quarter turn.
   static constexpr float kWidestPanTurns = 0.25F;
 
@@ -115,19 +105,17 @@ class Rotors {
   }
 
   Doppler doppler_;
+  Envelopes envelopes_;
   Stereo shifted_;
   Arc swingFrames_;
   Arc leftGains_;
   Arc rightGains_;
-  Quad envelopes_{};
-  Quad meterPeaks_{};
   std::array<Motor, kBandCount> motors_;
   Glides<kBandCount> sizes_;
   Glides<kBandCount> depths_;
   Glides<kBandCount> pans_;
   Glides<kBandCount> levels_;
   float largestSwingFrames_ = 0.0F;
-  float releasePerBlock_ = 0.0F;
 };
 
 }  // namespace gyrefold::GYREFOLD_BUILD

@@ -19,6 +19,7 @@ struct CleanResidual {
   };
 
   static constexpr bool kAddsToInput = true;
+  static constexpr float kSilentUpToKnees = 1.0F;
 
   static float kneeAt(float driveDb) noexcept { return gainOf(-driveDb); }
 
@@ -46,6 +47,7 @@ struct HotCurve {
   };
 
   static constexpr bool kAddsToInput = false;
+  static constexpr float kSilentUpToKnees = 0.0F;
   static constexpr float kPreGainDb = 12.0F;
 
   /// Hot levels off where Clean does, at twice full scale.

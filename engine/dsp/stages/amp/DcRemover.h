@@ -13,19 +13,27 @@ class DcRemover {
     kept_ = static_cast<float>(std::exp(-2.0 * std::numbers::pi * kCornerHz / sampleRateHz));
   }
 
-  void reset() noexcept { averages_ = {}; }
+  void reset() noexcept {
+    averages_ = {};
+    isRunning_ = false;
+  }
 
+  /// It stops once it has had no signal for a block, and adds less than -140 dBFS of its own.
   void beginBlock() noexcept {
-    for (Quad& average : averages_) average = flushTiny(average);
+    if (!isRunning_) return;
+    Quad largest{};
+    for (Quad& average : averages_) {
+      average = flushTiny(average);
+      largest = max(largest, abs(average));
+    }
+    if (!hadSignal_ && largest[0] + largest[1] < 1e-7F) reset();
+    hadSignal_ = false;
   }
 
-  /// Whether it would add less than -140 dBFS to silence.
-  [[nodiscard]] bool isSpent() const noexcept {
-    const Quad largest = max(max(abs(averages_[0]), abs(averages_[1])), abs(averages_[2]));
-    return largest[0] + largest[1] < 1e-7F;
-  }
+  void process(Interleaved& frames, bool hasSignal, Span span) noexcept {
+    if (hasSignal) isRunning_ = hadSignal_ = true;
+    if (!isRunning_) return;
 
-  void process(Interleaved& frames, Span span) noexcept {
     auto averages = averages_;
     const float kept = kept_;
     for (std::size_t frame = 0; frame < span.count; ++frame) {
@@ -44,6 +52,8 @@ class DcRemover {
 
   std::array<Quad, 3> averages_{};
   float kept_ = 0.0F;
+  bool hadSignal_ = false;
+  bool isRunning_ = false;
 };
 
 }  // namespace gyrefold::GYREFOLD_BUILD

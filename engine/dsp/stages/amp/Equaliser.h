@@ -61,8 +61,8 @@ class Equaliser {
     void moveTo(float warped, float damping, Weights weights) noexcept {
       tuning.moveTo(broadcast<Quad>(warped), broadcast<Quad>(damping));
       ofInput.moveTo(broadcast<Quad>(weights.high));
-      ofSlope.moveTo(broadcast<Quad>((weights.band - weights.high) * damping / warped));
-      ofLow.moveTo(broadcast<Quad>(weights.low - weights.high));
+      ofSlope.moveTo(broadcast<Quad>((weights.band - weights.high) * damping / (2.0F * warped)));
+      ofLow.moveTo(broadcast<Quad>((weights.low - weights.high) / 2.0F));
     }
   };
 

@@ -80,7 +80,7 @@ class Shaper {
   void shape(Ramp<float> knees, Span span) noexcept {
     for (const auto [index, time] : Vectors<kValuesPerFrame>(span)) {
       const float* now = doubled_.now() + index;
-      Floats midway = -Floats{};
+      Floats midway = emptySum();
       GYREFOLD_UNROLL
       for (std::size_t tap = 0; tap < kReach; ++tap) {
         midway += midpoint_[tap] * (before(now, kReach + 1 + tap) + before(now, kReach - tap));
@@ -96,7 +96,7 @@ class Shaper {
     for (const auto [index, time] : Vectors<kValuesPerFrame>(span)) {
       const float* early = early_.now() + index;
       const float* late = late_.now() + index;
-      Floats sum = -Floats{};
+      Floats sum = emptySum();
       GYREFOLD_UNROLL
       for (std::size_t step = 0; step < kReach; ++step) {
         const std::size_t newer = kReach - 1 - step;

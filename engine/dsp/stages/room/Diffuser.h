@@ -23,7 +23,7 @@ class Diffuser {
   void process(const Stereo& input, Ramp<float> gain, Stereo& output, Span span) noexcept {
     processSide(0, input.left.data(), gain, output.left.data(), span);
     processSide(1, input.right.data(), gain, output.right.data(), span);
-    lines_.commit();
+    lines_.commit(span);
   }
 
  private:
@@ -42,7 +42,7 @@ class Diffuser {
     GYREFOLD_UNROLL
     for (std::size_t stage = 0; stage < kStageCount; ++stage) {
       const std::size_t line = 2 * stage + side;
-      reads[stage] = lines_.read(line, span.offset, delayFrames_[line]);
+      reads[stage] = lines_.read(line, span, delayFrames_[line]);
       writes[stage] = lines_.write(line, span);
     }
     for (const auto [index, time] : Vectors(span)) {

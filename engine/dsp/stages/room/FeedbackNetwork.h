@@ -2,10 +2,11 @@
 
 #include "dsp/parts/DelayBank.h"
 #include "dsp/parts/Glide.h"
+#include "dsp/parts/Maths.h"
 
 namespace gyrefold::GYREFOLD_BUILD {
 
-/// The room's tail: delay lines whose damped echoes a Hadamard matrix scatters back into all of them.
+/// The room's tail: four groups of four delay lines, whose damped echoes are scattered among the groups.
 /// Every line is longer than a block, so a vector holds consecutive frames.
 class FeedbackNetwork {
  public:
@@ -14,7 +15,6 @@ class FeedbackNetwork {
   void prepare(const RoomPlan& plan) {
     plan_ = plan;
     lines_.prepare(plan.lineFrames.back().back() + plan.dampingFrames);
-    for (std::size_t line = 0; line < kLineCount; ++line) gains_[line] = broadcast(plan.lineGains[line]);
   }
 
   void clear(std::size_t line) noexcept { lines_.clear(line); }
@@ -30,87 +30,76 @@ class FeedbackNetwork {
     lines_.beginBlock();
   }
 
-  void process(Stereo& audio, Span span) noexcept {
-    Echoes echoes;
-    GYREFOLD_UNROLL
-    for (std::size_t line = 0; line < kLineCount; ++line) echoes[line] = echoOf(line, size_, span);
-    if (!formerShare_.staysAt(0.0F)) fadeFromFormerSize(echoes, span);
-    circulate(echoes, audio, span);
-    lines_.commit();
+  void process(const Stereo& input, Stereo& output, Span span) noexcept {
+    silence(output, span);
+    for (std::size_t group = 0; group < kGroupSize; ++group) scatter(group, input, output, span);
+    lines_.commit(span);
   }
 
  private:
-  /// Each line's output, from `dampingFrames` before the span.
-  using Echoes = std::array<const float*, kLineCount>;
+  static constexpr std::size_t kGroupSize = RoomPlan::kGroupSize;
 
-  // The matrix columns by which the sides enter. Their signs vary along the lines that either side hears,
-  // so the first echoes do not pile up in the bass.
-  static constexpr std::size_t kLeftColumn = 6;
-  static constexpr std::size_t kRightColumn = 11;
+  /// A group feeds one line of every group. Without this turn, each path would have a twin of equal length
+  /// running backwards, and together they would stand out as resonances.
+  static constexpr std::size_t kRouteTurn = 5;
 
-  [[nodiscard]] const float* echoOf(std::size_t line, std::size_t size, Span span) const noexcept {
-    return lines_.read(line, span.offset, plan_.lineFrames[size][line] + plan_.dampingFrames);
+  [[nodiscard]] const float* read(std::size_t line, std::size_t size, Span span) const noexcept {
+    return lines_.read(line, span, plan_.lineFrames[size][line] + plan_.dampingFrames);
   }
 
-  void fadeFromFormerSize(Echoes& echoes, Span span) noexcept {
+  const float* readFading(std::size_t line, Span span) noexcept {
     const Ramp share = formerShare_.ramp();
     const auto lead = static_cast<float>(plan_.dampingFrames);
-    for (std::size_t line = 0; line < kLineCount; ++line) {
-      const float* former = echoOf(line, formerSize_, span);
-      const float* current = std::exchange(echoes[line], faded_[line].data());
-      for (const auto [index, time] : Vectors({span.offset, span.count + plan_.dampingFrames})) {
-        const Floats echo = load(current + index);
-        store(&faded_[line][index], echo + share.at(time - lead) * (load(former + index) - echo));
-      }
+    const float* current = read(line, size_, span);
+    const float* former = read(line, formerSize_, span);
+    float* faded = faded_[line % kGroupSize].data();
+    for (const auto [index, time] : Vectors({span.offset, span.count + plan_.dampingFrames})) {
+      store(faded + index, crossfade(load(current + index), load(former + index), share.at(time - lead)));
     }
+    return faded;
   }
 
-  void circulate(const Echoes& echoes, Stereo& audio, Span span) noexcept {
+  void scatter(std::size_t group, const Stereo& input, Stereo& output, Span span) noexcept {
+    const bool isFading = !formerShare_.staysAt(0.0F);
     const std::size_t dampingFrames = plan_.dampingFrames;
     const float dampingShare = plan_.dampingShare;
-    float* const firstLine = lines_.write(0, span);
-    const std::ptrdiff_t lineStride = lines_.write(1, span) - firstLine;
+    std::array<const float*, kGroupSize> reads{};  // From `dampingFrames` before the span.
+    std::array<float*, kGroupSize> writes{};
+    std::array<float, kGroupSize> gains{};
+    GYREFOLD_UNROLL
+    for (std::size_t member = 0; member < kGroupSize; ++member) {
+      const std::size_t line = kGroupSize * group + member;
+      reads[member] = isFading ? readFading(line, span) : read(line, size_, span);
+      writes[member] = lines_.write((kGroupSize * member + group + kRouteTurn) % kLineCount, span);
+      gains[member] = plan_.lineGains[line];
+    }
 
     for (const auto [index, time] : Vectors(span)) {
-      std::array<Floats, 2> heard{-Floats{}, -Floats{}};
-      std::array<Floats, kLineCount> fed;
+      std::array<Floats, kGroupSize> echoes{};
       GYREFOLD_UNROLL
-      for (std::size_t line = 0; line < kLineCount; ++line) {
-        const Floats echo = load(echoes[line] + index + dampingFrames);
-        heard[line % 2] += echo;
-        fed[line] = gains_[line] * (echo + dampingShare * load(echoes[line] + index));
+      for (std::size_t member = 0; member < kGroupSize; ++member) {
+        echoes[member] = load(reads[member] + index + dampingFrames);
       }
-      fed[kLeftColumn] += load(&audio.left[index]);
-      fed[kRightColumn] += load(&audio.right[index]);
-      store(&audio.left[index], heard[0]);
-      store(&audio.right[index], heard[1]);
-
-      scatter<kLineCount>(fed.data());
-      float* write = firstLine + index;
+      add(&output.left[index], echoes[0] + echoes[2]);
+      add(&output.right[index], echoes[1] + echoes[3]);
       GYREFOLD_UNROLL
-      for (std::size_t line = 0; line < kLineCount; ++line)
-        store(write + static_cast<std::ptrdiff_t>(line) * lineStride, fed[line]);
+      for (std::size_t member = 0; member < kGroupSize; ++member) {
+        echoes[member] = gains[member] * (echoes[member] + dampingShare * load(reads[member] + index));
+      }
+
+      // A Hadamard matrix. The sides enter with mixed signs, so that their echoes do not pile up in the bass.
+      const Floats firstSum = echoes[0] + echoes[1];
+      const Floats firstDifference = echoes[0] - echoes[1];
+      const Floats withLeft = echoes[2] + load(&input.left[index]);
+      const Floats withRight = echoes[3] + load(&input.right[index]);
+      store(writes[0] + index, firstSum + (withLeft + withRight));
+      store(writes[1] + index, firstDifference + (withLeft - withRight));
+      store(writes[2] + index, firstSum - (withLeft + withRight));
+      store(writes[3] + index, firstDifference - (withLeft - withRight));
     }
   }
 
-  /// The fast Hadamard transform.
-  template <std::size_t kCount>
-  [[gnu::always_inline]] static void scatter(Floats* lines) noexcept {
-    if constexpr (kCount > 1) {
-      constexpr std::size_t kHalf = kCount / 2;
-      scatter<kHalf>(lines);
-      scatter<kHalf>(lines + kHalf);
-      GYREFOLD_UNROLL
-      for (std::size_t line = 0; line < kHalf; ++line) {
-        const Floats other = lines[kHalf + line];
-        lines[kHalf + line] = lines[line] - other;
-        lines[line] += other;
-      }
-    }
-  }
-
-  std::array<Floats, kLineCount> gains_{};
-  std::array<std::array<float, kBlockFrames + RoomPlan::kMostDampingFrames>, kLineCount> faded_{};
+  std::array<std::array<float, kBlockFrames + RoomPlan::kMostDampingFrames>, kGroupSize> faded_{};
   RoomPlan plan_;
   DelayBank<kLineCount> lines_;
   std::size_t size_ = 0;

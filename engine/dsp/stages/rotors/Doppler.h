@@ -15,6 +15,7 @@ class Doppler {
     for (std::size_t grade = 0; grade < kGrades.size(); ++grade) {
       const DelayKernel kernel =
           designDelayKernel(kGrades[grade].pairCount, kGrades[grade].highestEdgeCycles);
+      kernels_[grade].count = kGrades[grade].pairCount;
       for (std::size_t pair = 0; pair < DelayKernel::kMostPairs; ++pair) {
         const auto [even, odd, evenPerBow, oddPerBow] = kernel.pairs[pair];
         kernels_[grade][pair] = {broadcast(even), broadcast(odd), broadcast(evenPerBow),
@@ -28,7 +29,9 @@ class Doppler {
         static_cast<std::size_t>(std::lround(kLargestSwingSeconds * sampleRateHz)) + DelayKernel::kMostPairs;
   }
 
+  /// The delay of a rotor that faces front or rests.
   [[nodiscard]] std::size_t centreFrames() const noexcept { return centreFrames_; }
+  [[nodiscard]] std::size_t longestDelayFrames() const noexcept { return 2 * (centreFrames_ + kLanes); }
 
   template <std::size_t kGrade = 0>
   void read(const Bands& bands, std::size_t band, Cubic swingFrames, Stereo& output,
@@ -51,67 +54,69 @@ class Doppler {
   static constexpr std::array<Grade, 5> kGrades{
       {{0, 0.005F}, {2, 0.04F}, {3, 0.095F}, {4, 0.16F}, {DelayKernel::kMostPairs, 0.5F}}};
 
+  // The two middle samples, counted from the oldest tap.
+  static constexpr std::size_t kNewer = DelayKernel::kMostPairs;
+  static constexpr std::size_t kOlder = kNewer - 1;
+
   struct Pair {
     Floats even;
     Floats odd;
     Floats evenPerBow;
     Floats oddPerBow;
   };
-  using Kernel = std::array<Pair, DelayKernel::kMostPairs>;
+  struct Kernel : std::array<Pair, DelayKernel::kMostPairs> {
+    std::size_t count;
+  };
 
   template <std::size_t kPairs>
   void readWith(const Kernel& kernel, const Bands& bands, std::size_t band, Cubic swingFrames, Stereo& output,
                 Span span) const noexcept {
-    constexpr std::size_t kReach = std::max<std::size_t>(kPairs, 1);
     swingFrames.terms[0] -= 0.5F;  // Rounding then finds the sample before, and the offset from the middle.
+    const std::int32_t firstWhole = roundToWhole(swingFrames.at(Vectors(span).begin().time)).whole[0];
+    const float* const leftStart = oldestTap(bands, 2 * band, firstWhole + 1, span);
+    const float* const rightStart = oldestTap(bands, 2 * band + 1, -firstWhole, span);
 
     for (const auto [index, time] : Vectors(span)) {
       const auto [whole, offset] = roundToWhole(swingFrames.at(time));
-      const std::size_t frame = span.offset + index;
-      Floats left{};
-      Floats right{};
+      const float* const left = leftStart + index;
+      const float* const right = rightStart + index;
 
       // Lanes with the same whole delay read consecutive samples. Mostly that is all of them.
-      std::int32_t shared = whole[0];
-      unsigned lanesLeft = lanesWhere(whole != shared);
-      {
-        const auto frames = static_cast<std::size_t>(shared);
-        const auto sides = interpolate<kPairs>(
-            kernel, offset, bands.lines.read(2 * band, frame, centreFrames_ + frames + kReach) + kReach,
-            bands.lines.read(2 * band + 1, frame, centreFrames_ - frames + kReach) + kReach);
-        left = sides.first;
-        right = sides.second;
-      }
-      while (lanesLeft != 0) {
-        shared = whole[std::countr_zero(lanesLeft)];
-        const auto frames = static_cast<std::size_t>(shared);
-        const auto sides = interpolate<kPairs>(
-            kernel, offset, bands.lines.read(2 * band, frame, centreFrames_ + frames + kReach) + kReach,
-            bands.lines.read(2 * band + 1, frame, centreFrames_ - frames + kReach) + kReach);
-        left = whole == shared ? sides.first : left;
-        right = whole == shared ? sides.second : right;
-        lanesLeft &= ~lanesWhere(whole == shared);
-      }
-      store(&output.left[index], left);
-      store(&output.right[index], right);
+      std::int32_t moved = whole[0] - firstWhole;
+      FloatsPair sides = interpolate<kPairs>(kernel, offset, left - moved, right + moved);
+      for (unsigned lanes = lanesWhere(whole == whole[0]); lanes != kAllLanes;) [[unlikely]] {
+          const std::int32_t other = whole[std::countr_one(lanes)];
+          moved = other - firstWhole;
+          const FloatsPair more = interpolate<kPairs>(kernel, offset, left - moved, right + moved);
+          sides = {whole == other ? more.first : sides.first, whole == other ? more.second : sides.second};
+          lanes |= lanesWhere(whole == other);
+        }
+      store(&output.left[index], sides.first);
+      store(&output.right[index], sides.second);
     }
   }
 
-  /// The left side steps back in time from its sample and the right side forward, so they share their taps.
+  /// Of the longest kernel, when the older of its two middle samples is delayed by the centre and
+  /// `extraFrames`.
+  [[nodiscard]] const float* oldestTap(const Bands& bands, std::size_t line, std::int32_t extraFrames,
+                                       Span span) const noexcept {
+    // A later lane with a longer delay loads its vector from a little before.
+    const std::size_t delayFrames = centreFrames_ + static_cast<std::size_t>(extraFrames) + kOlder;
+    return bands.lines.read(line, span, delayFrames + kLanes) + kLanes;
+  }
+
+  /// The left side moves back in time as the right moves forward, so they share their taps, mirrored.
   template <std::size_t kPairs>
   [[gnu::always_inline]] static FloatsPair interpolate(const Kernel& kernel, Floats offset, const float* left,
                                                        const float* right) noexcept {
-    const Floats bow = offset * offset - 0.25F;
     const Floats share = offset + 0.5F;
-    const FloatsPair line{load(left) + share * (load(left - 1) - load(left)),
-                          load(right) + share * (load(right + 1) - load(right))};
-    if constexpr (kPairs == 0) {
-      return line;
-    } else {
-      Floats leftSum = -Floats{};
-      Floats rightSum = -Floats{};
-      GYREFOLD_UNROLL
-      for (std::size_t pair = 0; pair < kPairs; ++pair) {
+    FloatsPair sides{load(left + kNewer) + share * (load(left + kOlder) - load(left + kNewer)),
+                     load(right + kOlder) + share * (load(right + kNewer) - load(right + kOlder))};
+    if constexpr (kPairs > 0) {
+      const Floats bow = offset * offset - 0.25F;
+      Floats leftSum = emptySum();
+      Floats rightSum = emptySum();
+      for (std::size_t pair = 0; pair < kernel.count; ++pair) {
         Floats even = kernel[pair].even;
         Floats odd = kernel[pair].odd;
         if constexpr (kPairs >= DelayKernel::kFewestQuinticPairs) {
@@ -120,11 +125,15 @@ class Doppler {
         }
         const Floats behind = even - offset * odd;
         const Floats ahead = even + offset * odd;
-        leftSum += behind * load(left + pair) + ahead * load(left - 1 - pair);
-        rightSum += behind * load(right - pair) + ahead * load(right + 1 + pair);
+        leftSum += behind * load(left + kNewer + pair);
+        leftSum += ahead * load(left + kOlder - pair);
+        rightSum += behind * load(right + kOlder - pair);
+        rightSum += ahead * load(right + kNewer + pair);
       }
-      return {line.first + bow * leftSum, line.second + bow * rightSum};
+      sides.first += bow * leftSum;
+      sides.second += bow * rightSum;
     }
+    return sides;
   }
 
   std::array<Kernel, kGrades.size()> kernels_{};

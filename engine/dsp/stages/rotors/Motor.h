@@ -46,6 +46,7 @@ class Motor {
     if (std::abs(turns_) > 0.5) turns_ -= std::copysign(1.0, turns_);
   }
 
+  [[nodiscard]] bool hasVelocity() const noexcept { return velocity_ != 0.0F; }
   [[nodiscard]] double speedHz() const noexcept { return speedHz_; }
   [[nodiscard]] double turnsPerBlock() const noexcept { return (speedHz_ + catchUpHz_) * blockSeconds_; }
 
@@ -95,13 +96,13 @@ class Motor {
   }
 
   [[nodiscard]] double velocityFactor(float envelope) const noexcept {
-    if (velocity_ == 0.0F) return 1.0;
+    if (!hasVelocity()) return 1.0;
     const float loudness = (decibelsOf(envelope) - kVelocityPivotDb) / kVelocityRangeDb;
     return std::exp2(static_cast<double>(velocity_ * std::clamp(loudness, -1.0F, 1.0F)));
   }
 
   [[nodiscard]] double catchUpGoalHz(double targetHz, const Timeline& timeline) const noexcept {
-    if (!isSynced_ || velocity_ != 0.0F) return 0.0;
+    if (!isSynced_ || hasVelocity()) return 0.0;
     const std::optional<double> positionBeats = timeline.positionBeats();
     if (!positionBeats || std::abs(speedHz_ - targetHz) > std::max(kSettledShare * targetHz, kStopHz))
       return 0.0;
