@@ -14,6 +14,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     baseURL,
+    actionTimeout: 30_000,
     locale: 'en-GB',
     viewport: { width: 1280, height: 800 },
     // Each test has a new profile, and would cache the whole app again. The offline tests allow it.

@@ -8,6 +8,7 @@ add_custom_command(
   COMMAND "${NODE_EXECUTABLE}" "${generator}" "${spec}" "${CMAKE_CURRENT_BINARY_DIR}"
   DEPENDS "${generator}" "${spec}"
   VERBATIM)
+add_custom_target(module_header DEPENDS GyrefoldSpecsJSI.h)
 
 # React Native's own JSI and TurboModule code, on JavaScriptCore.
 set(react_common "${Gyrefold_SOURCE_DIR}/node_modules/react-native/ReactCommon")
@@ -27,7 +28,8 @@ target_link_libraries(react_native_jsi PUBLIC PkgConfig::HostLibraries)
 set_target_properties(react_native_jsi PROPERTIES UNITY_BUILD ON)
 gyrefold_optimise(react_native_jsi 1)
 
-add_executable(phone_host GyrefoldSpecsJSI.h main.cpp)
+add_executable(phone_host main.cpp)
+add_dependencies(phone_host module_header)
 target_link_libraries(phone_host PRIVATE gyrefold_phone_shell gyrefold_ffmpeg react_native_jsi)
 gyrefold_warn_about(main.cpp)
 gyrefold_optimise(phone_host 1)

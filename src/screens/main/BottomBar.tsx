@@ -6,7 +6,7 @@ import { useMainLayout } from './MainLayout';
 import { MoreButton } from './more/MoreButton';
 
 /** The speed switch, pinned under the thumb. */
-export function BottomBar() {
+export function BottomBar({ onOpenMore }: { onOpenMore: () => void }) {
   const { margin, switchFontSize, isNarrow, isSideways } = useMainLayout();
   return (
     <View style={[styles.bar, { padding: margin, paddingTop: space.s }]}>
@@ -15,7 +15,7 @@ export function BottomBar() {
         style={[styles.speed, isSideways && styles.low]}
         onLongPress={useOpenEntry('speedMode')}
       />
-      {isNarrow && <MoreButton />}
+      {isNarrow && <MoreButton onPress={onOpenMore} />}
     </View>
   );
 }

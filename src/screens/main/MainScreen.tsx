@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LiveScope } from '../shared/LiveScope';
@@ -9,6 +9,7 @@ import { ControlArea } from './ControlArea';
 import { Crossovers } from './Crossovers';
 import { GlobalStrip } from './GlobalStrip';
 import { mainLayout, MainLayoutContext } from './MainLayout';
+import { MoreSheet } from './more/MoreSheet';
 import { ToneSection } from './ToneSection';
 import { TopBar } from './topBar/TopBar';
 import { useUndoKeys } from './useUndoKeys';
@@ -28,6 +29,9 @@ export function MainScreen() {
   const layout = useMemo(() => mainLayout(width, height), [width, height]);
   const { bands, isSideways, isRoomy, zoom, margin, gap } = layout;
   const gutters = { gap, paddingHorizontal: margin };
+  // Held here, because rotating a phone moves the More button from one bar to the other.
+  const [isMoreOpen, setMoreOpen] = useState(false);
+  const openMore = () => setMoreOpen(true);
   useUndoKeys();
 
   return (
@@ -35,7 +39,7 @@ export function MainScreen() {
       <LiveScope>
         <ControlArea zoom={zoom}>
           <View style={zoom === 1 ? styles.fill : enlarged(zoom)}>
-            <TopBar />
+            <TopBar onOpenMore={openMore} />
             {bands === 'row' && <GlobalStrip style={{ marginHorizontal: margin, marginBottom: gap }} />}
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.panels, gutters]}>
               <View style={[styles.levels, isSideways && styles.pair, { gap }]}>
@@ -51,8 +55,9 @@ export function MainScreen() {
                 <ToneSection choiceId="room.size" knobIds={['room.mixPct']} />
               </View>
             </ScrollView>
-            {bands !== 'row' && <BottomBar />}
+            {bands !== 'row' && <BottomBar onOpenMore={openMore} />}
           </View>
+          {isMoreOpen && <MoreSheet onClose={() => setMoreOpen(false)} />}
         </ControlArea>
       </LiveScope>
     </MainLayoutContext>

@@ -1,17 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
-import { MoreSheet } from './MoreSheet';
 
-export function MoreButton() {
+export function MoreButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
-  const [isOpen, setOpen] = useState(false);
-  const isFocused = useIsFocused();
-  return (
-    <>
-      <IconButton icon="more" label={t('main.more')} onPress={() => setOpen(true)} />
-      {isOpen && isFocused && <MoreSheet onClose={() => setOpen(false)} />}
-    </>
-  );
+  return <IconButton icon="more" label={t('main.more')} onPress={onPress} />;
 }

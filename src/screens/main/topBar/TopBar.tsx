@@ -11,7 +11,7 @@ import { BypassButton } from './BypassButton';
 import { PresetButton } from './PresetButton';
 import { Transport } from './Transport';
 
-export function TopBar() {
+export function TopBar({ onOpenMore }: { onOpenMore: () => void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isStandalone = useServices().standalone !== null;
@@ -41,7 +41,7 @@ export function TopBar() {
             onPress={() => navigation.navigate('Settings')}
           />
         )}
-        {!isNarrow && <MoreButton />}
+        {!isNarrow && <MoreButton onPress={onOpenMore} />}
       </View>
     </View>
   );
