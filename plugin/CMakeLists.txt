@@ -52,7 +52,7 @@ add_dependencies(gyrefold_products Gyrefold_All)
 
 foreach(format IN ITEMS VST3 LV2 AU)
   if(TARGET Gyrefold_${format})
-    gyrefold_optimise(Gyrefold_${format} 2)
+    gyrefold_optimise(Gyrefold_${format} 3)
     gyrefold_ship_view(Gyrefold_${format})
     install(DIRECTORY "$<GENEX_EVAL:$<TARGET_PROPERTY:Gyrefold_${format},JUCE_PLUGIN_ARTEFACT_FILE>>"
       DESTINATION . USE_SOURCE_PERMISSIONS COMPONENT products)

@@ -8,6 +8,7 @@ import {
   digestSources,
   engineSources,
   generateParameterTable,
+  OPTIMISER_FLAGS,
 } from './engineSources';
 import { REPOSITORY, runTool } from './tools';
 
@@ -22,6 +23,7 @@ const linked = join(buildFolder, 'gyrefold.wasm');
 const digest = digestSources(generateParameterTable(buildFolder));
 const units = engineSources().filter((file) => file.endsWith('.cpp'));
 runTool('clang++', [...COMPILER_FLAGS, `-I${buildFolder}`, ...units, '-o', linked]);
+runTool('wasm-opt', [...OPTIMISER_FLAGS, linked, '-o', linked]);
 
 const bytes = Buffer.concat([readFileSync(linked), customSection(DIGEST_SECTION, digest)]);
 mkdirSync(dirname(ENGINE_PATH), { recursive: true });

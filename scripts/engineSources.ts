@@ -11,8 +11,13 @@ export const COMPILER_FLAGS = [
   ...['--target=wasm32-wasi', '-mexec-model=reactor', '-std=c++20', '-Iengine'],
   ...['-msimd128', '-mbulk-memory', '-mnontrapping-fptoint', '-msign-ext'],
   ...['-O3', '-DNDEBUG', '-fno-math-errno', '-fno-exceptions', '-fno-rtti', '-fno-c++-static-destructors'],
-  ...['-Wall', '-Wextra', '-Wshadow', '-Wl,--strip-all'],
+  // Loop strength reduction prevents constant offsets from being folded into WebAssembly's loads.
+  ...['-mllvm', '-disable-lsr'],
+  ...['-Wall', '-Wextra', '-Wshadow', '-Wl,--strip-debug'],
 ];
+
+// Data starts at address 1024, which lets wasm-opt fold more constant offsets into loads and stores.
+export const OPTIMISER_FLAGS = ['-O3', '--low-memory-unused', '--strip-producers'];
 
 const FOLDERS = ['bounce', 'dsp', 'midi', 'parameters', 'wasm'].map((name) => `engine/${name}`);
 
@@ -39,6 +44,6 @@ export function digestSources(parameterTable: string): string {
   // Git may check text out with CRLF.
   const read = (file: string) => readFileSync(join(REPOSITORY, file), 'utf8').replaceAll('\r\n', '\n');
   return createHash('sha256')
-    .update(JSON.stringify([COMPILER_FLAGS, parameterTable, engineSources().map(read)]))
+    .update(JSON.stringify([COMPILER_FLAGS, OPTIMISER_FLAGS, parameterTable, engineSources().map(read)]))
     .digest('hex');
 }

@@ -21,6 +21,7 @@ HostTransport transportAt(const juce::AudioPlayHead::PositionInfo& position) {
 HostTransport HostTimeline::advance(const juce::AudioPlayHead* playHead, double blockSeconds) noexcept {
   if (playHead == nullptr) return {};
   const auto position = playHead->getPosition();
+  if (!position && !next_.tempoBpm) return {};
   const HostTransport now = position ? transportAt(*position) : next_;
   next_ = now;
   if (now.tempoBpm && now.positionBeats) {

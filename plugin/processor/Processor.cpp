@@ -69,9 +69,30 @@ void Processor::prepareToPlay(double sampleRateHz, int /*maxFrameCount*/) {
   reset();
 }
 
+// Given a bypass parameter, JUCE's LV2 client sends its value to the host in every block. Without one, it
+// reports the `enabled` port by calling processBlockBypassed.
+HostParameter* Processor::getBypassParameter() const {
+  return wrapperType == wrapperType_LV2 ? nullptr : &parameter(ParameterId::bypass);
+}
+
+void Processor::applyLv2Bypass(bool isBypassed) noexcept {
+  const auto value = static_cast<float>(isBypassed);
+  if (wrapperType != wrapperType_LV2 || engine_.parameters().get(ParameterId::bypass) == value) return;
+  engine_.parameters().set(ParameterId::bypass, value);
+}
+
 void Processor::processBlock(juce::AudioBuffer<float>& audio, juce::MidiBuffer& midi) {
+  applyLv2Bypass(false);
+  renderBlock(audio, midi);
+}
+
+void Processor::processBlockBypassed(juce::AudioBuffer<float>& audio, juce::MidiBuffer& midi) {
+  applyLv2Bypass(true);
+  renderBlock(audio, midi);
+}
+
+void Processor::renderBlock(juce::AudioBuffer<float>& audio, juce::MidiBuffer& midi) {
   if (audio.getNumChannels() == 0) return;
-  const juce::ScopedNoDenormals noDenormals;
   if (needsReset_ && needsReset_.exchange(false)) {
     tellHost(bounce_.finish());
     engine_.reset();

@@ -23,10 +23,16 @@ class Processor final : public juce::AudioProcessor {
   void prepareToPlay(double sampleRateHz, int maxFrameCount) override;
   void releaseResources() override {}
   void reset() override { needsReset_ = true; }
+  /// Hosts call this before every block, and the base class's atomic store is a full memory barrier.
+  void setNonRealtime(bool isOffline) noexcept override {
+    if (isOffline != isNonRealtime()) AudioProcessor::setNonRealtime(isOffline);
+  }
   using AudioProcessor::processBlock;
   void processBlock(juce::AudioBuffer<float>& audio, juce::MidiBuffer& midi) override;
+  using AudioProcessor::processBlockBypassed;
+  void processBlockBypassed(juce::AudioBuffer<float>& audio, juce::MidiBuffer& midi) override;
   [[nodiscard]] double getTailLengthSeconds() const override { return Engine::longestTailSeconds(); }
-  [[nodiscard]] HostParameter* getBypassParameter() const override { return &parameter(ParameterId::bypass); }
+  [[nodiscard]] HostParameter* getBypassParameter() const override;
 
   void getStateInformation(juce::MemoryBlock& bytes) override;
   void setStateInformation(const void* bytes, int byteCount) override;
@@ -58,6 +64,8 @@ class Processor final : public juce::AudioProcessor {
 
  private:
   void addParameters();
+  void renderBlock(juce::AudioBuffer<float>& audio, juce::MidiBuffer& midi);
+  void applyLv2Bypass(bool isBypassed) noexcept;
   void restore(const HostState& state);
   void tellHost(const ParameterSet& changed) const;
 

@@ -23,7 +23,8 @@ inline Floats crossfade(Floats from, Floats to, Floats share) noexcept {
 /// before it could become denormal.
 template <class Vector>
 inline Vector flushTiny(Vector vector) noexcept {
-  return abs(vector) > 1e-15F ? vector : Vector{};
+  const auto keepMask = abs(vector) > 1e-15F;
+  return __builtin_bit_cast(Vector, __builtin_bit_cast(decltype(keepMask), vector) & keepMask);
 }
 
 /// The sine of an angle within three quarters of a turn of zero. Six terms of Taylor's series leave an error

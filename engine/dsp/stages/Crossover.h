@@ -56,6 +56,8 @@ class Crossover {
  private:
   using Instants = std::array<Quad, kBlockFrames>;
 
+  /// Each split runs this many frames behind the previous one, so the CPU can overlap their dependency
+  /// chains.
   static constexpr std::size_t kLag = 2;
 
   struct SplitTuning {

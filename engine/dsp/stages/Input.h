@@ -52,13 +52,18 @@ class Input {
   /// +24 dBFS.
   static constexpr float kLimit = 15.848932F;
 
+  static Floats sanitiseSamples(Floats samples) noexcept {
+    const Floats limited = clamp(samples, broadcast(-kLimit), broadcast(kLimit));
+    return abs(samples) <= std::numeric_limits<float>::max() ? limited : Floats{};
+  }
+
   Floats processSide(const float* source, float* untouched, float* output, Span span) const noexcept {
     const Ramp gain = gain_.ramp();
     Floats peaks{};
     for (const auto [index, time] : Vectors(span)) {
-      const Floats raw = loadAtMost(source + index, span.count - index);
-      const Floats limited = clamp(raw, broadcast(-kLimit), broadcast(kLimit));
-      const Floats safe = abs(raw) <= std::numeric_limits<float>::max() ? limited : Floats{};
+      Floats safe = loadAtMost(source + index, span.count - index);
+      if (lanesWhere(abs(safe) <= kLimit) != kAllLanes) [[unlikely]]
+        safe = sanitiseSamples(safe);
       const Floats gained = flushTiny(safe) * gain.at(time);
       store(untouched + index, safe);
       store(output + index, gained);

@@ -54,12 +54,7 @@ class Rotors {
       envelopes_.measurePeaks(bands, band, span);
       if (motors_[band].hasVelocity()) envelopes_.measureIntersamplePeaks(bands, band, span);
       doppler_.read(bands, band, swingFrames_.of(band), shifted_, span);
-      const Cubic leftGain = leftGains_.of(band);
-      const Cubic rightGain = rightGains_.of(band);
-      for (const auto [index, time] : Vectors(span)) {
-        add(&sum.left[index], leftGain.at(time) * load(&shifted_.left[index]));
-        add(&sum.right[index], rightGain.at(time) * load(&shifted_.right[index]));
-      }
+      addWithTremolo(band, sum, span);
     }
   }
 
@@ -81,6 +76,19 @@ class Rotors {
  private:
   /// Full Pan shifts each side's tremolo by a quarter turn.
   static constexpr float kWidestPanTurns = 0.25F;
+
+  void addWithTremolo(std::size_t band, Stereo& sum, Span span) const noexcept {
+    const Cubic leftGains = leftGains_.of(band);
+    const Cubic rightGains = rightGains_.of(band);
+    const bool isCentred = pans_[band].staysAt(0.0F);
+    for (const auto [index, time] : Vectors(span)) {
+      Floats gain = leftGains.at(time);
+      add(&sum.left[index], gain * load(&shifted_.left[index]));
+      if (!isCentred) [[unlikely]]
+        gain = rightGains.at(time);
+      add(&sum.right[index], gain * load(&shifted_.right[index]));
+    }
+  }
 
   template <double (Motor::*kRead)() const noexcept>
   [[nodiscard]] Quad gather() const noexcept {

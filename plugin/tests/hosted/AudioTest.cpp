@@ -108,22 +108,23 @@ TEST(PluginAudio, RejectsDownmixAndSurroundLayouts) {
 
 TEST(PluginAudio, HostBypassOutputsInputDelayedByReportedLatency) {
   constexpr int kFrameCount = 4096;
-  for (const double rateHz : {44100.0, 96000.0}) {
-    HostedPlugin plugin;
+  for (const auto& [format, rateHz] : {std::pair{Format::vst3, 44100.0}, std::pair{Format::lv2, 96000.0}}) {
+    HostedPlugin plugin(format);
     const int latencyAtDefaultRate = static_cast<int>(Engine().latencyFrames());
     plugin.prepareToPlay(rateHz, kFrameCount);
-    // A VST3 announces a new latency asynchronously.
+    const Audio input = createNoise(kFrameCount);
+    Audio output = input;
+    juce::MidiBuffer midi;
+    plugin->processBlockBypassed(output, midi);
+
+    // Hosts learn of a new latency asynchronously.
     ASSERT_TRUE(waitUntil([&] { return plugin->getLatencySamples() != latencyAtDefaultRate; }));
     const int latencyFrames = plugin->getLatencySamples();
-
-    Audio audio = createNoise(kFrameCount);
     Audio expected(2, kFrameCount);
     expected.clear();
     for (const int channel : {0, 1})
-      expected.copyFrom(channel, latencyFrames, audio, channel, 0, kFrameCount - latencyFrames);
-    juce::MidiBuffer midi;
-    plugin->processBlockBypassed(audio, midi);
-    EXPECT_EQ(getMaxDifference(audio, expected), 0);
+      expected.copyFrom(channel, latencyFrames, input, channel, 0, kFrameCount - latencyFrames);
+    EXPECT_EQ(getMaxDifference(output, expected), 0);
   }
 }
 

@@ -15,7 +15,6 @@ class Doppler {
     for (std::size_t grade = 0; grade < kGrades.size(); ++grade) {
       const DelayKernel kernel =
           designDelayKernel(kGrades[grade].pairCount, kGrades[grade].highestEdgeCycles);
-      kernels_[grade].count = kGrades[grade].pairCount;
       for (std::size_t pair = 0; pair < DelayKernel::kMostPairs; ++pair) {
         const auto [even, odd, evenPerBow, oddPerBow] = kernel.pairs[pair];
         kernels_[grade][pair] = {broadcast(even), broadcast(odd), broadcast(evenPerBow),
@@ -64,9 +63,7 @@ class Doppler {
     Floats evenPerBow;
     Floats oddPerBow;
   };
-  struct Kernel : std::array<Pair, DelayKernel::kMostPairs> {
-    std::size_t count;
-  };
+  using Kernel = std::array<Pair, DelayKernel::kMostPairs>;
 
   template <std::size_t kPairs>
   void readWith(const Kernel& kernel, const Bands& bands, std::size_t band, Cubic swingFrames, Stereo& output,
@@ -116,7 +113,8 @@ class Doppler {
       const Floats bow = offset * offset - 0.25F;
       Floats leftSum = emptySum();
       Floats rightSum = emptySum();
-      for (std::size_t pair = 0; pair < kernel.count; ++pair) {
+      GYREFOLD_UNROLL
+      for (std::size_t pair = 0; pair < kPairs; ++pair) {
         Floats even = kernel[pair].even;
         Floats odd = kernel[pair].odd;
         if constexpr (kPairs >= DelayKernel::kFewestQuinticPairs) {
