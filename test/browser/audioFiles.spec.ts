@@ -1,6 +1,6 @@
 import { truncateSync, writeFileSync } from 'node:fs';
 import { peakOf } from '../sound/support/levels';
-import { createShortWav, INVALID_FILES, ORDINARY_FILES, readFixture } from '../support/audioFileSamples';
+import { createShortWav, INVALID_FILES, ORDINARY_FILES } from '../support/audioFileSamples';
 import { button, loadFile, openAudioSource, pickFile, radio, toggle } from '../support/audioSourcePage';
 import { expect, test } from '../support/browserTest';
 import { levelAt, pitchHz, purityDb } from '../support/toneMeasures';

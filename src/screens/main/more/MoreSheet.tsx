@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Sheet } from '../../../components/Sheet';
-import { colors, space } from '../../../components/theme';
+import { colors } from '../../../components/theme';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { ControlArea } from '../ControlArea';
 import { HistoryRow } from './HistoryRow';
