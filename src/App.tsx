@@ -1,19 +1,16 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useMemo } from 'react';
+import { lazy, Suspense, useEffect, useMemo, type ReactNode } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { colors } from './components/theme';
 import { AudioSourceScreen } from './screens/audioSource/AudioSourceScreen';
-import { ChapterScreen } from './screens/documentation/ChapterScreen';
-import { DocumentationScreen } from './screens/documentation/DocumentationScreen';
 import { MainScreen } from './screens/main/MainScreen';
 import { MidiScreen } from './screens/midi/MidiScreen';
 import { PresetsScreen } from './screens/presets/PresetsScreen';
 import type { Routes } from './screens/routes';
-import { LicencesScreen } from './screens/settings/LicencesScreen';
 import { SettingsScreen } from './screens/settings/SettingsScreen';
 import { AppBanners } from './screens/shared/AppBanners';
 import { StageScreen } from './screens/stage/StageScreen';
@@ -21,6 +18,12 @@ import { ServicesContext, type Services } from './services/Services';
 import { createStore } from './services/store/createStore';
 import { useAppSelector } from './services/store/hooks';
 import { startServices } from './services/store/startServices';
+
+// Loaded on first use, so that start-up does not parse the manual, the Markdown library or the licence texts.
+const DocumentationScreen = lazy(() => import('./screens/documentation/DocumentationScreen'));
+const ChapterScreen = lazy(() => import('./screens/documentation/ChapterScreen'));
+const LicencesScreen = lazy(() => import('./screens/settings/LicencesScreen'));
+const renderInSuspense = ({ children }: { children: ReactNode }) => <Suspense>{children}</Suspense>;
 
 const Stack = createStackNavigator<Routes>();
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.ground } };
@@ -51,7 +54,10 @@ function Screens() {
   if (!isRestored) return null;
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.fill }}>
+      <Stack.Navigator
+        screenLayout={renderInSuspense}
+        screenOptions={{ headerShown: false, cardStyle: styles.fill }}
+      >
         <Stack.Screen name="Main" component={MainScreen} />
         <Stack.Screen name="Presets" component={PresetsScreen} />
         <Stack.Screen name="AudioSource" component={AudioSourceScreen} />

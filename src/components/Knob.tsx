@@ -39,7 +39,14 @@ export function Knob({ control, label, size, color, style }: Props) {
 
 const styles = StyleSheet.create({
   knob: { alignItems: 'center' },
-  line: { alignSelf: 'stretch', lineHeight: 16, textAlign: 'center' },
+  // A clip or a stacking context adds a paint chunk, which Chromium processes on every animated frame.
+  line: {
+    position: 'static',
+    overflow: 'visible',
+    alignSelf: 'stretch',
+    lineHeight: 16,
+    textAlign: 'center',
+  },
   // The dial is open at the bottom, which leaves the value room to move up.
   value: { marginTop: -2 },
 });

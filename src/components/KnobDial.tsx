@@ -1,4 +1,5 @@
 import { memo, useId } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { arcPath, pointAt } from './arcPath';
@@ -38,7 +39,15 @@ export const KnobDial = memo(function KnobDial({ size, color, position, origin }
   });
 
   return (
-    <Svg width={size} height={size} viewBox="-26 -27.5 52 52" fill="none" strokeLinecap="round" aria-hidden>
+    <Svg
+      width={size}
+      height={size}
+      viewBox="-26 -27.5 52 52"
+      fill="none"
+      strokeLinecap="round"
+      style={styles.dial}
+      aria-hidden
+    >
       <Defs>
         <LinearGradient id={capId} x2={0} y2={1}>
           <Stop offset={0} stopColor={CAP.top} />
@@ -52,3 +61,5 @@ export const KnobDial = memo(function KnobDial({ size, color, position, origin }
     </Svg>
   );
 });
+
+const styles = StyleSheet.create({ dial: { overflow: 'visible' } });

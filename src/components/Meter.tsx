@@ -16,9 +16,7 @@ interface Props {
 }
 
 export function Meter({ label, name, level, isClipping }: Props) {
-  const filling = useAnimatedStyle(() => ({
-    transform: [{ translateX: `${Math.round((level.get() - 1) * 1000) / 10}%` }],
-  }));
+  const filling = useAnimatedStyle(() => ({ transform: [{ scaleX: level.get() }] }));
   const glowing = useAnimatedStyle(() => ({ opacity: isClipping.get() ? 1 : UNLIT_OPACITY }));
   return (
     <View role="img" aria-label={name} style={styles.meter}>
@@ -36,11 +34,13 @@ export function Meter({ label, name, level, isClipping }: Props) {
 const styles = StyleSheet.create({
   meter: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   label: { width: 26 },
-  track: { flex: 1, overflow: 'hidden', borderRadius: THICKNESS / 2, backgroundColor: colors.ground },
+  // No `overflow: 'hidden'`: Chromium rebuilds a rounded clip's mask layer on every animated frame.
+  track: { flex: 1, borderRadius: THICKNESS / 2, backgroundColor: colors.ground },
   bar: {
     height: THICKNESS,
     borderRadius: THICKNESS / 2,
     backgroundColor: colors.text,
+    transformOrigin: 'left',
     willChange: 'transform',
   },
   light: { width: THICKNESS, height: THICKNESS, borderRadius: THICKNESS / 2, backgroundColor: colors.danger },

@@ -10,7 +10,7 @@ const SHORTEST_HORN = 31;
 const LONGEST_HORN = 62;
 const MOUTH_DEGREES = 19;
 
-// Two trails fade in one after the other, so that speed lengthens the trail without a repaint.
+// Two trails fade in one after the other, so that speed lengthens the trail without a new path.
 const TRAILS = [
   { degrees: 70, fadeInHz: [0, 1.5], opacity: 0.35 },
   { degrees: 150, fadeInHz: [1.5, 10], opacity: 0.45 },
@@ -67,12 +67,13 @@ type TrailProps = (typeof TRAILS)[number] & Pick<Props, 'color' | 'speedHz'> & {
 
 function Trail({ degrees, fadeInHz, opacity, radius, color, speedHz }: TrailProps) {
   const id = useId();
+  // Rounded to 1%, so that a small change of speed updates no style.
   const fading = useAnimatedStyle(() => ({
-    opacity: interpolate(speedHz.get(), fadeInHz, [0, opacity], 'clamp'),
+    opacity: Math.round(100 * interpolate(speedHz.get(), fadeInHz, [0, opacity], 'clamp')) / 100,
   }));
   const tailRad = (degrees * Math.PI) / 180;
   return (
-    <Animated.View style={[styles.fading, fading]}>
+    <Animated.View style={[StyleSheet.absoluteFill, fading]}>
       <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
         <Defs>
           <LinearGradient
@@ -97,6 +98,5 @@ const styles = StyleSheet.create({
   // The corners of the turning square would otherwise reach over the controls around it.
   rotor: { overflow: 'hidden', pointerEvents: 'none' },
   turning: { position: 'absolute', inset: 0, willChange: 'transform' },
-  fading: { position: 'absolute', inset: 0, willChange: 'opacity' },
   dimmed: { opacity: 0.25 },
 });

@@ -6,7 +6,7 @@ declare module 'react-native' {
     onKeyDown?: (event: KeyboardEvent) => void;
   }
   interface ViewStyle {
-    willChange?: 'transform' | 'opacity';
+    willChange?: 'transform';
   }
   interface PressableStateCallbackType {
     readonly hovered?: boolean;

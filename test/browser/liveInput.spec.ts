@@ -54,9 +54,9 @@ test.describe('with the microphone allowed', () => {
     );
     await expect(page.getByText(/^(44\.1|48) kHz$/)).toBeVisible();
     await expect(page.getByText(/^[1-9]\d* ms$/)).toBeVisible();
-    await expect(page.getByRole('img', { name: /input/i }).getByTestId('level')).toBeInViewport({
-      ratio: 0.5,
-    });
+    const inputBar = page.getByRole('img', { name: /input/i }).getByTestId('level');
+    const readScaleX = () => inputBar.evaluate((bar) => new DOMMatrix(bar.style.transform).a);
+    await expect.poll(readScaleX).toBeGreaterThan(0.5);
     await expect(toggle(page, 'Monitor')).not.toBeChecked();
     expect(peakOf((await output.take(0.3)).left)).toBe(0);
 

@@ -40,7 +40,7 @@ export function CrossoverDisplay({ splits, meters, style }: Props) {
   }));
 
   return (
-    <Panel style={[styles.display, style]}>
+    <Panel style={[styles.display, width === 0 && styles.unmeasured, style]}>
       <FrequencyAxis />
       <View style={styles.plot} aria-hidden onLayout={({ nativeEvent }) => setPlot(nativeEvent.layout)}>
         {regions.map(({ band, curve }) => (
@@ -77,6 +77,7 @@ export function CrossoverDisplay({ splits, meters, style }: Props) {
 }
 
 const styles = StyleSheet.create({
-  display: { minHeight: 88, overflow: 'hidden' },
+  display: { minHeight: 88 },
+  unmeasured: { opacity: 0 },
   plot: { position: 'absolute', top: PLOT_TOP, bottom: AXIS_HEIGHT, left: 0, right: 0 },
 });
