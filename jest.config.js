@@ -14,7 +14,11 @@ const MODULES_TO_TRANSFORM = [
 const project = (name, options) => ({
   displayName: name,
   roots: [`<rootDir>/test/${name}`],
-  transform: { '\\.[jt]sx?$': 'babel-jest', '\\.md$': '<rootDir>/test/support/markdownTransform.js' },
+  transform: {
+    // Jest runs CommonJS, so import() has to become require().
+    '\\.[jt]sx?$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
+    '\\.md$': '<rootDir>/test/support/markdownTransform.js',
+  },
   transformIgnorePatterns: [`node_modules/(?!(${MODULES_TO_TRANSFORM.join('|')})/)`],
   ...options,
 });

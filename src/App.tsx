@@ -1,6 +1,6 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { lazy, Suspense, useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { PresetsScreen } from './screens/presets/PresetsScreen';
 import type { Routes } from './screens/routes';
 import { SettingsScreen } from './screens/settings/SettingsScreen';
 import { AppBanners } from './screens/shared/AppBanners';
+import { createLazyScreen } from './screens/shared/createLazyScreen';
 import { StageScreen } from './screens/stage/StageScreen';
 import { ServicesContext, type Services } from './services/Services';
 import { createStore } from './services/store/createStore';
@@ -20,10 +21,15 @@ import { useAppSelector } from './services/store/hooks';
 import { startServices } from './services/store/startServices';
 
 // Loaded on first use, so that start-up does not parse the manual, the Markdown library or the licence texts.
-const DocumentationScreen = lazy(() => import('./screens/documentation/DocumentationScreen'));
-const ChapterScreen = lazy(() => import('./screens/documentation/ChapterScreen'));
-const LicencesScreen = lazy(() => import('./screens/settings/LicencesScreen'));
-const renderInSuspense = ({ children }: { children: ReactNode }) => <Suspense>{children}</Suspense>;
+const DocumentationScreen = createLazyScreen(
+  async () => (await import('./screens/documentation/DocumentationScreen')).DocumentationScreen,
+);
+const ChapterScreen = createLazyScreen(
+  async () => (await import('./screens/documentation/ChapterScreen')).ChapterScreen,
+);
+const LicencesScreen = createLazyScreen(
+  async () => (await import('./screens/settings/LicencesScreen')).LicencesScreen,
+);
 
 const Stack = createStackNavigator<Routes>();
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.ground } };
@@ -54,10 +60,7 @@ function Screens() {
   if (!isRestored) return null;
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator
-        screenLayout={renderInSuspense}
-        screenOptions={{ headerShown: false, cardStyle: styles.fill }}
-      >
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.fill }}>
         <Stack.Screen name="Main" component={MainScreen} />
         <Stack.Screen name="Presets" component={PresetsScreen} />
         <Stack.Screen name="AudioSource" component={AudioSourceScreen} />

@@ -59,3 +59,15 @@ test('a chapter passes axe', async ({ page }) => {
   const { violations } = await new AxeBuilder({ page }).analyze();
   expect(violations.map(({ id }) => id)).toEqual([]);
 });
+
+test('a failed download of the manual shows a message and leaves the app usable', async ({
+  page,
+  context,
+}) => {
+  await button(page, 'Help').waitFor();
+  await context.setOffline(true);
+  await button(page, 'Help').click();
+  await expect(page.getByText("This screen couldn't be downloaded.")).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(getSlider(page, 'Drive')).toBeVisible();
+});

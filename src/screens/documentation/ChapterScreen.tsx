@@ -9,7 +9,7 @@ import type { ScreenProps } from '../routes';
 import { chapterPage } from './chapterPage';
 import { useManual } from './useManual';
 
-export default function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>) {
+export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>) {
   const { t } = useTranslation();
   const { HtmlView } = useServices();
   const { language, manual } = useManual();

@@ -10,7 +10,7 @@ import type { ScreenProps } from '../routes';
 import { SearchResults } from './SearchResults';
 import { useManual } from './useManual';
 
-export default function DocumentationScreen({ navigation }: ScreenProps<'Documentation'>) {
+export function DocumentationScreen({ navigation }: ScreenProps<'Documentation'>) {
   const { t } = useTranslation();
   const { manual } = useManual();
   const [typed, setTyped] = useState('');

@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import type { ScreenProps } from '../routes';
 
-export default function LicencesScreen({ navigation }: ScreenProps<'Licences'>) {
+export function LicencesScreen({ navigation }: ScreenProps<'Licences'>) {
   const { t } = useTranslation();
   return (
     <ScreenFrame title={t('settings.licences')} onBack={() => navigation.goBack()}>
