@@ -1,6 +1,5 @@
 import type { StandaloneServices } from '../src/services/playback/StandaloneServices';
 import type { Services } from '../src/services/Services';
-import type { KeyValueStorage } from '../src/services/storage/KeyValueStorage';
 
 export type Fault = 'deniedMicrophone' | 'failingDisk' | 'stalledEngine';
 
@@ -9,21 +8,24 @@ export function withFaults(
   services: Services & { standalone: StandaloneServices },
   faults: ReadonlySet<Fault>,
 ): Services {
+  const { settingsStorage, presetStorage } = services;
   const { audioFiles, microphone } = services.standalone;
 
   function write<Result>(work: () => Promise<Result>): Promise<Result> {
     return faults.has('failingDisk') ? Promise.reject(new Error('The disk is full.')) : work();
   }
-  const onFailingDisk = (storage: KeyValueStorage): KeyValueStorage => ({
-    ...storage,
-    setMany: (entries) => write(() => storage.setMany(entries)),
-    removeMany: (keys) => write(() => storage.removeMany(keys)),
-  });
 
   return {
     ...services,
-    settingsStorage: onFailingDisk(services.settingsStorage),
-    presetStorage: onFailingDisk(services.presetStorage),
+    settingsStorage: {
+      ...settingsStorage,
+      setMany: (entries) => write(() => settingsStorage.setMany(entries)),
+    },
+    presetStorage: {
+      ...presetStorage,
+      setMany: (entries) => write(() => presetStorage.setMany(entries)),
+      removeMany: (keys) => write(() => presetStorage.removeMany(keys)),
+    },
     standalone: {
       ...services.standalone,
       audioFiles: { ...audioFiles, pick: () => write(audioFiles.pick) },

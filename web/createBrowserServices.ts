@@ -7,13 +7,13 @@ import { pageKeyboard } from '../src/services/platform/browser/pageKeyboard';
 import { browserAudioFiles } from '../src/services/playback/browser/browserAudioFiles';
 import { browserMicrophone } from '../src/services/playback/browser/browserMicrophone';
 import type { Services } from '../src/services/Services';
+import { localSettingsStorage } from '../src/services/storage/browser/localSettingsStorage';
 
 export function createBrowserServices(transport: EngineTransport) {
-  const storage = createAsyncStorage('gyrefold');
   return {
     engine: createAudioEngine(transport),
-    settingsStorage: storage,
-    presetStorage: storage,
+    settingsStorage: localSettingsStorage,
+    presetStorage: createAsyncStorage('gyrefold'),
     userFiles: browserUserFiles,
     keyboard: pageKeyboard,
     deviceLanguages: navigator.languages,

@@ -5,8 +5,15 @@ import { dragSlider, expectSlider, getSlider } from '../support/mainPage';
 test.beforeEach(({ page }) => page.goto('/'));
 
 test('an edit survives an immediate reload', async ({ page }) => {
-  await getSlider(page, 'Width').press('End');
-  await page.reload();
+  const reloaded = page.waitForEvent('load');
+  await getSlider(page, 'Width').evaluate((slider) => {
+    // The edit happens as the page unloads, so no later task can finish the write.
+    addEventListener('pagehide', () =>
+      slider.dispatchEvent(new KeyboardEvent('keydown', { key: 'End', bubbles: true })),
+    );
+    location.reload();
+  });
+  await reloaded;
   await expectSlider(page, 'Width', 200);
 });
 

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../storage/KeyValueStorage';
+import type { SettingsStorage } from '../storage/KeyValueStorage';
 import { parseVersioned, type Unreadable } from '../storage/parseVersioned';
 import { SETTINGS_SCHEMA_VERSION, type AppSettings } from './appSettings';
 
@@ -10,7 +10,7 @@ export interface SettingsRecord {
 }
 
 /** A record that cannot be read stays as it is, and the next of `settings-2`, `settings-3`… takes over. */
-export async function readSettingsRecord(storage: KeyValueStorage): Promise<SettingsRecord> {
+export async function readSettingsRecord(storage: SettingsStorage): Promise<SettingsRecord> {
   let problem: Unreadable | null = null;
   for (let number = 1; ; number += 1) {
     const key = number === 1 ? 'settings' : `settings-${number}`;
@@ -24,7 +24,7 @@ export async function readSettingsRecord(storage: KeyValueStorage): Promise<Sett
 
 /** Writes `changes` over what is stored, which may be another window's. `all` fills what neither has. */
 export async function updateSettingsRecord(
-  storage: KeyValueStorage,
+  storage: SettingsStorage,
   changes: AppSettings,
   all: AppSettings,
 ): Promise<void> {
