@@ -19,9 +19,16 @@ const NO_STATE = {
   message: 'Components take props and give callbacks.',
 };
 
+const NO_LODASH_INDEX = {
+  name: 'lodash-es',
+  message: 'Import "lodash-es/<function>": Metro and Jest would load all 640 modules.',
+};
+
 const forbid = (files, ...patterns) => ({
   files,
-  rules: { 'no-restricted-imports': ['error', { patterns: [NO_STAND_INS, ...patterns] }] },
+  rules: {
+    'no-restricted-imports': ['error', { paths: [NO_LODASH_INDEX], patterns: [NO_STAND_INS, ...patterns] }],
+  },
 });
 
 export default defineConfig(
@@ -29,6 +36,7 @@ export default defineConfig(
   js.configs.recommended,
   tseslint.configs.strict,
   { languageOptions: { globals: { ...globals.node, ...globals.browser, ...globals.jest } } },
+  { rules: { 'no-restricted-imports': ['error', NO_LODASH_INDEX] } },
   { files: ['**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['{src,web,dev}/**'], extends: [reactHooks.configs.flat.recommended] },
   {

@@ -1,7 +1,7 @@
 // Draws the app's icon, and writes it in each form that browsers, iOS and Android ask for.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { range } from 'lodash-es';
+import range from 'lodash-es/range';
 import sharp from 'sharp';
 import { bandColors, colors } from '../src/components/theme';
 import { REPOSITORY } from './tools';

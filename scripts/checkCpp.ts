@@ -1,6 +1,6 @@
 // Checks the format of every C++ file, and runs clang-tidy on each of our translation units.
 import { execFileSync } from 'node:child_process';
-import { escapeRegExp } from 'lodash-es';
+import escapeRegExp from 'lodash-es/escapeRegExp';
 import { buildNative, JOB_COUNT, NATIVE_BUILD } from './nativeBuild';
 import { REPOSITORY, runTool } from './tools';
 

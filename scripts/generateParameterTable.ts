@@ -1,7 +1,8 @@
 // Writes the parameter table as a C++ header. Usage: generateParameterTable.ts <header path>
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
-import { camelCase, upperFirst } from 'lodash-es';
+import camelCase from 'lodash-es/camelCase';
+import upperFirst from 'lodash-es/upperFirst';
 import { NOTE_VALUES } from '../src/services/patch/noteValues';
 import { BANDS, PARAMETER_LIST, type Parameter } from '../src/services/patch/parameters';
 import { BAND_ROWS, GLOBAL_ROWS, type Row } from '../src/services/patch/parameterTable';

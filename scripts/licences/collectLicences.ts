@@ -1,6 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { sortBy, uniqBy } from 'lodash-es';
+import sortBy from 'lodash-es/sortBy';
+import uniqBy from 'lodash-es/uniqBy';
 import { REPOSITORY } from '../tools';
 import { findShippedPackages, type Manifest } from './findShippedPackages';
 import { NATIVE_LIBRARIES } from './nativeLibraries';

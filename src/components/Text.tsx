@@ -1,4 +1,4 @@
-import { mapValues } from 'lodash-es';
+import mapValues from 'lodash-es/mapValues';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { colors, typography } from './theme';
 

@@ -1,4 +1,4 @@
-import { sumBy } from 'lodash-es';
+import sumBy from 'lodash-es/sumBy';
 import { readWebScripts, SCRIPT_BUDGET_KB } from '../../scripts/readWebScripts';
 import { button, loadFile, radio } from '../support/audioSourcePage';
 import { expect, test } from '../support/browserTest';

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { map, range } from 'lodash-es';
+import map from 'lodash-es/map';
+import range from 'lodash-es/range';
 import { DEFAULT_PRESET, FACTORY_PRESETS } from '../../src/services/presets/factoryPresets';
 import { importPresets } from '../../src/services/presets/importPresets';
 import { loadPreset, stepPreset } from '../../src/services/presets/loadPreset';

@@ -1,4 +1,4 @@
-import { map } from 'lodash-es';
+import map from 'lodash-es/map';
 import { DEFAULT_MIDI_SETTINGS } from '../../src/services/midi/midiSettings';
 import { exportAllPresets, exportPreset } from '../../src/services/presets/exportPresets';
 import { DEFAULT_PRESET, FACTORY_PRESETS } from '../../src/services/presets/factoryPresets';

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { omit, set } from 'lodash-es';
+import omit from 'lodash-es/omit';
+import set from 'lodash-es/set';
 import { visibilityChanged } from '../../src/services/engine/connectionSlice';
 import { DEFAULT_VALUES } from '../../src/services/patch/parameters';
 import {

@@ -2,7 +2,7 @@
 // CTest passes the native program, the Arm emulator and the Arm program: see engine/tests/dsp.
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
-import { range } from 'lodash-es';
+import range from 'lodash-es/range';
 import { seededRandom } from '../../scripts/seededRandom';
 import { PARAMETER_LIST } from '../../src/services/patch/parameters';
 import { valueAt } from '../../src/services/patch/taper';

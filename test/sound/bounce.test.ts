@@ -1,4 +1,4 @@
-import { sortBy } from 'lodash-es';
+import sortBy from 'lodash-es/sortBy';
 import { expectNear } from './support/expectNear';
 import { differenceDb, fromDb, peakDb, scale } from './support/levels';
 import { RIG, RIGS } from './support/rig';

@@ -1,4 +1,4 @@
-import { times } from 'lodash-es';
+import times from 'lodash-es/times';
 import { seededRandom } from '../../scripts/seededRandom';
 import { expectNear } from './support/expectNear';
 import { differenceDb, toDb } from './support/levels';

@@ -1,4 +1,9 @@
-import { countBy, mapValues, mean, min, range, uniqBy } from 'lodash-es';
+import countBy from 'lodash-es/countBy';
+import mapValues from 'lodash-es/mapValues';
+import mean from 'lodash-es/mean';
+import min from 'lodash-es/min';
+import range from 'lodash-es/range';
+import uniqBy from 'lodash-es/uniqBy';
 import { LOOPS, synthesiseLoop } from '../../scripts/loops/synthesiseLoop';
 import { parseCue } from '../../scripts/rendering/parseCue';
 import { PARAMETER_LIST, PARAMETERS } from '../../src/services/patch/parameters';

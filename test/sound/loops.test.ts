@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { sumBy } from 'lodash-es';
+import sumBy from 'lodash-es/sumBy';
 import { LOOP_FRAMES } from '../../scripts/loops/score';
 import { LOOPS, synthesiseLoop } from '../../scripts/loops/synthesiseLoop';
 import { REPOSITORY } from '../../scripts/tools';

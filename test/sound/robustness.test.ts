@@ -1,4 +1,5 @@
-import { range, times } from 'lodash-es';
+import range from 'lodash-es/range';
+import times from 'lodash-es/times';
 import { seededRandom } from '../../scripts/seededRandom';
 import { DEFAULT_VALUES, PARAMETER_LIST } from '../../src/services/patch/parameters';
 import { expectNear } from './support/expectNear';

@@ -1,4 +1,6 @@
-import { max, mean, range } from 'lodash-es';
+import max from 'lodash-es/max';
+import mean from 'lodash-es/mean';
+import range from 'lodash-es/range';
 import { decaySeconds } from './support/decaySeconds';
 import { expectNear } from './support/expectNear';
 import { lowPass, octaveAround } from './support/filters';

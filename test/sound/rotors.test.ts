@@ -1,4 +1,5 @@
-import { max, min } from 'lodash-es';
+import max from 'lodash-es/max';
+import min from 'lodash-es/min';
 import { BANDS } from '../../src/services/patch/parameters';
 import { sidebandSpillDb } from './support/distortion';
 import { expectNear, expectWithinPct } from './support/expectNear';

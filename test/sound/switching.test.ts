@@ -1,4 +1,4 @@
-import { range } from 'lodash-es';
+import range from 'lodash-es/range';
 import { seededRandom } from '../../scripts/seededRandom';
 import { PARAMETER_LIST } from '../../src/services/patch/parameters';
 import { clickDb } from './support/clickDb';

@@ -1,4 +1,4 @@
-import { chunk } from 'lodash-es';
+import chunk from 'lodash-es/chunk';
 import { peakOf } from '../sound/support/levels';
 import { pitchHz } from './toneMeasures';
 import { wavFile } from './wavFile';

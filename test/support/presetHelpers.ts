@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import fc from 'fast-check';
-import { mapValues } from 'lodash-es';
+import mapValues from 'lodash-es/mapValues';
 import { limitCrossovers } from '../../src/services/patch/crossovers';
 import { DEFAULT_VALUES, PARAMETERS } from '../../src/services/patch/parameters';
 import { decodeValues } from '../../src/services/patch/storedValues';

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { mapValues, set } from 'lodash-es';
+import mapValues from 'lodash-es/mapValues';
+import set from 'lodash-es/set';
 import { isSamePatch } from '../../src/services/patch/isSamePatch';
 import { fromPatch, toPatch } from '../../src/services/patch/nestedPatch';
 import { DEFAULT_VALUES, PARAMETER_LIST, PARAMETERS } from '../../src/services/patch/parameters';

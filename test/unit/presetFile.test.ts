@@ -1,5 +1,7 @@
 import fc from 'fast-check';
-import { isPlainObject, mapValues, set } from 'lodash-es';
+import isPlainObject from 'lodash-es/isPlainObject';
+import mapValues from 'lodash-es/mapValues';
+import set from 'lodash-es/set';
 import { PARAMETERS } from '../../src/services/patch/parameters';
 import { FACTORY_GROUPS, FACTORY_PRESETS } from '../../src/services/presets/factoryPresets';
 import { parsePreset } from '../../src/services/presets/preset';

@@ -1,5 +1,5 @@
 // engine/tests/dsp/SharedRulesTest.cpp holds the C++ side to the same cases.
-import { zipObject } from 'lodash-es';
+import zipObject from 'lodash-es/zipObject';
 import { CROSSOVER_IDS, limitCrossovers } from '../../src/services/patch/crossovers';
 import { PARAMETERS } from '../../src/services/patch/parameters';
 import { positionOf, valueAt } from '../../src/services/patch/taper';

@@ -1,4 +1,4 @@
-import { cloneDeepWith } from 'lodash-es';
+import cloneDeepWith from 'lodash-es/cloneDeepWith';
 import { i18n } from '../../src/services/language/i18n';
 import { firstSpokenLanguage, LANGUAGES } from '../../src/services/language/languages';
 

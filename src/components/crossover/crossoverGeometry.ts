@@ -1,4 +1,4 @@
-import { range } from 'lodash-es';
+import range from 'lodash-es/range';
 
 const AXIS_LOW_HZ = 20;
 const AXIS_HIGH_HZ = 20_000;

@@ -1,4 +1,5 @@
-import { clamp, debounce } from 'lodash-es';
+import clamp from 'lodash-es/clamp';
+import debounce from 'lodash-es/debounce';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { roundAsShown } from '../../services/patch/formatValue';
 import { stepValue } from '../../services/patch/stepValue';

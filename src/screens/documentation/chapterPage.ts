@@ -1,4 +1,4 @@
-import { escape } from 'lodash-es';
+import escape from 'lodash-es/escape';
 import { bandColors, colors, fonts } from '../../components/theme';
 import type { Language } from '../../services/language/languages';
 import { BANDS } from '../../services/patch/parameters';

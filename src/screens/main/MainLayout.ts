@@ -1,4 +1,4 @@
-import { clamp } from 'lodash-es';
+import clamp from 'lodash-es/clamp';
 import { createContext, use } from 'react';
 
 // The windows that the row and the grid are drawn for. A larger one enlarges them in steps.

@@ -1,4 +1,4 @@
-import { range } from 'lodash-es';
+import range from 'lodash-es/range';
 import { useTranslation } from 'react-i18next';
 import { ChoiceList } from '../../components/ChoiceList';
 import { ScreenFrame } from '../../components/ScreenFrame';

@@ -1,4 +1,5 @@
-import { compact, memoize } from 'lodash-es';
+import compact from 'lodash-es/compact';
+import memoize from 'lodash-es/memoize';
 import { useTranslation } from 'react-i18next';
 import { GLOBAL_ROWS } from '../../services/patch/parameterTable';
 import { BANDS } from '../../services/patch/parameters';

@@ -1,4 +1,4 @@
-import { memoize } from 'lodash-es';
+import memoize from 'lodash-es/memoize';
 import { useSyncExternalStore } from 'react';
 import { i18n } from '../../services/language/i18n';
 import { formatValue } from '../../services/patch/formatValue';

@@ -1,4 +1,4 @@
-import { clamp } from 'lodash-es';
+import clamp from 'lodash-es/clamp';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';

@@ -1,4 +1,4 @@
-import { debounce } from 'lodash-es';
+import debounce from 'lodash-es/debounce';
 import { AppState } from 'react-native';
 import type { ServiceContext } from '../store/ServiceContext';
 import {

@@ -1,4 +1,6 @@
-import { isEmpty, isEqual, pickBy } from 'lodash-es';
+import isEmpty from 'lodash-es/isEmpty';
+import isEqual from 'lodash-es/isEqual';
+import pickBy from 'lodash-es/pickBy';
 import { PARAMETER_LIST, type ParameterId, type ParameterValues } from '../patch/parameters';
 import type { Sound } from '../patch/patchSlice';
 

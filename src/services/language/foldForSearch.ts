@@ -1,4 +1,4 @@
-import { deburr } from 'lodash-es';
+import deburr from 'lodash-es/deburr';
 
 /** Text without the differences that a search should ignore: case, accents and typographic marks. */
 export function foldForSearch(text: string): string {

@@ -1,4 +1,5 @@
-import { clamp, debounce } from 'lodash-es';
+import clamp from 'lodash-es/clamp';
+import debounce from 'lodash-es/debounce';
 import { makeMutable } from 'react-native-reanimated';
 import { REPORTS_PER_SECOND, type Meters } from '../engine/protocol';
 import { BANDS, type Band, type PerBand } from '../patch/parameters';

@@ -1,4 +1,5 @@
-import { isEqual, throttle } from 'lodash-es';
+import isEqual from 'lodash-es/isEqual';
+import throttle from 'lodash-es/throttle';
 import { useCallback, useEffect, useState } from 'react';
 import { useFrameCallback, type FrameInfo } from 'react-native-reanimated';
 import { selectIsReporting } from '../engine/connectionSlice';

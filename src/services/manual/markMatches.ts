@@ -1,4 +1,5 @@
-import { memoize, uniq } from 'lodash-es';
+import memoize from 'lodash-es/memoize';
+import uniq from 'lodash-es/uniq';
 import { foldForSearch } from '../language/foldForSearch';
 
 export interface TextRun {

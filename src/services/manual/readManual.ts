@@ -1,4 +1,5 @@
-import { memoize, zipObject } from 'lodash-es';
+import memoize from 'lodash-es/memoize';
+import zipObject from 'lodash-es/zipObject';
 import { lexer, type MarkedToken, type Token } from 'marked';
 import de from '../../../assets/manual/de.md';
 import en from '../../../assets/manual/en.md';

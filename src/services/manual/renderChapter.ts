@@ -1,4 +1,4 @@
-import { escape } from 'lodash-es';
+import escape from 'lodash-es/escape';
 import { Marked } from 'marked';
 import { markMatches, termsOf } from './markMatches';
 import type { Chapter } from './readManual';

@@ -1,4 +1,6 @@
-import { memoize, orderBy, truncate } from 'lodash-es';
+import memoize from 'lodash-es/memoize';
+import orderBy from 'lodash-es/orderBy';
+import truncate from 'lodash-es/truncate';
 import { foldForSearch } from '../language/foldForSearch';
 import { CHAPTER_IDS, type ChapterId } from './chapterIds';
 import { markMatches, termsOf, type TextRun } from './markMatches';

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { sortBy } from 'lodash-es';
+import sortBy from 'lodash-es/sortBy';
 import type { MidiDevices } from '../engine/protocol';
 import { DEFAULT_MIDI_SETTINGS, type MidiSettings, type MidiTarget } from './midiSettings';
 

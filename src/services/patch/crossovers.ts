@@ -1,4 +1,4 @@
-import { clamp } from 'lodash-es';
+import clamp from 'lodash-es/clamp';
 import type { ParameterId, ParameterValues } from './parameters';
 import { GLOBAL_ROWS } from './parameterTable';
 

@@ -1,4 +1,4 @@
-import { round } from 'lodash-es';
+import round from 'lodash-es/round';
 import type { RangeRow } from './parameterTable';
 
 /** Negative where the last digits are not shown: 1234 Hz reads "1.23 kHz". */

@@ -1,4 +1,6 @@
-import { isPlainObject, set, toPath } from 'lodash-es';
+import isPlainObject from 'lodash-es/isPlainObject';
+import set from 'lodash-es/set';
+import toPath from 'lodash-es/toPath';
 import { limitCrossovers } from './crossovers';
 import { DEFAULT_VALUES, PARAMETER_LIST, type ParameterValues } from './parameters';
 import { decodeValue, encodeValue } from './storedValues';

@@ -1,4 +1,3 @@
-import { keyBy, mapValues } from 'lodash-es';
 import { BAND_ROWS, GLOBAL_ROWS, type ChoiceRow, type Row } from './parameterTable';
 
 export const BANDS = [1, 2, 3, 4] as const;
@@ -37,9 +36,14 @@ export const PARAMETER_LIST: readonly Parameter[] = [
   ),
 ];
 
-export const PARAMETERS = keyBy(PARAMETER_LIST, 'id') as Record<ParameterId, Parameter>;
+export const PARAMETERS = Object.fromEntries(PARAMETER_LIST.map((row) => [row.id, row])) as Record<
+  ParameterId,
+  Parameter
+>;
 
-export const DEFAULT_VALUES: Readonly<ParameterValues> = mapValues(PARAMETERS, (row) => row.defaultValue);
+export const DEFAULT_VALUES = Object.fromEntries(
+  PARAMETER_LIST.map((row) => [row.id, row.defaultValue]),
+) as Readonly<ParameterValues>;
 
 export function isParameterId(text: string): text is ParameterId {
   return Object.hasOwn(PARAMETERS, text);

@@ -1,5 +1,6 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { clamp, xor } from 'lodash-es';
+import clamp from 'lodash-es/clamp';
+import xor from 'lodash-es/xor';
 import { crossoverRangeHz, isCrossoverId } from './crossovers';
 import { DEFAULT_VALUES, PARAMETERS, type Band, type ParameterId, type ParameterValues } from './parameters';
 import { clampValue } from './taper';

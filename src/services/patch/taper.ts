@@ -1,4 +1,4 @@
-import { clamp } from 'lodash-es';
+import clamp from 'lodash-es/clamp';
 import type { ChoiceRow, Row, ToggleRow } from './parameterTable';
 
 /** The share of a fader's travel that lies between silence and its minimum. */

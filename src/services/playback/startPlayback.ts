@@ -1,4 +1,6 @@
-import { compact, difference, isEqual } from 'lodash-es';
+import compact from 'lodash-es/compact';
+import difference from 'lodash-es/difference';
+import isEqual from 'lodash-es/isEqual';
 import type { AudioEngine } from '../engine/AudioEngine';
 import { connectionRequested } from '../engine/connectionSlice';
 import type { ServiceContext } from '../store/ServiceContext';

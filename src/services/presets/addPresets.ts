@@ -1,4 +1,4 @@
-import { noop } from 'lodash-es';
+import noop from 'lodash-es/noop';
 import { v4 as createId } from 'uuid';
 import type { AppThunk } from '../store/createStore';
 import { FACTORY_PRESETS } from './factoryPresets';

@@ -1,4 +1,5 @@
-import { chunk, sortBy } from 'lodash-es';
+import chunk from 'lodash-es/chunk';
+import sortBy from 'lodash-es/sortBy';
 import { noticeShown } from '../notices/noticesSlice';
 import type { PresetLabel } from '../patch/patchSlice';
 import { fetchPreset } from './loadPreset';

@@ -1,4 +1,4 @@
-import { sortBy } from 'lodash-es';
+import sortBy from 'lodash-es/sortBy';
 import { noticeShown } from '../notices/noticesSlice';
 import { soundLoaded, type PresetLabel } from '../patch/patchSlice';
 import type { AppThunk } from '../store/createStore';

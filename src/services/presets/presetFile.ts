@@ -1,4 +1,4 @@
-import { attempt } from 'lodash-es';
+import attempt from 'lodash-es/attempt';
 import { fromPatch } from '../patch/nestedPatch';
 import { checkVersioned } from '../storage/parseVersioned';
 import {

@@ -1,6 +1,7 @@
 // The records are the truth, and the index only saves reading them all before the list can show.
 // So it needs no lock: one that is stale, damaged or overwritten by another window loses nothing.
-import { isEqual, noop } from 'lodash-es';
+import isEqual from 'lodash-es/isEqual';
+import noop from 'lodash-es/noop';
 import * as z from 'zod/mini';
 import type { KeyValueStorage } from '../storage/KeyValueStorage';
 import { parseVersioned, type Unreadable } from '../storage/parseVersioned';

@@ -1,4 +1,4 @@
-import { chunk } from 'lodash-es';
+import chunk from 'lodash-es/chunk';
 import type { KeyValueStorage } from '../storage/KeyValueStorage';
 import type { Unreadable } from '../storage/parseVersioned';
 import { parsePreset, stringifyPreset, type Preset } from './preset';

@@ -1,4 +1,6 @@
-import { partition, range, sortBy } from 'lodash-es';
+import partition from 'lodash-es/partition';
+import range from 'lodash-es/range';
+import sortBy from 'lodash-es/sortBy';
 import type { PresetSummary } from './preset';
 
 /** The numbers below this are kept for factory presets, so that a new one moves nobody's set list. */

@@ -1,4 +1,7 @@
-import { cloneDeep, cloneDeepWith, compact, unset } from 'lodash-es';
+import cloneDeep from 'lodash-es/cloneDeep';
+import cloneDeepWith from 'lodash-es/cloneDeepWith';
+import compact from 'lodash-es/compact';
+import unset from 'lodash-es/unset';
 import * as z from 'zod/mini';
 import { INPUT_CHANNELS } from '../engine/protocol';
 import { LANGUAGES } from '../language/languages';

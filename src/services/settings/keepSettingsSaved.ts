@@ -1,4 +1,4 @@
-import { throttle } from 'lodash-es';
+import throttle from 'lodash-es/throttle';
 import { noticeDismissed, noticeShown } from '../notices/noticesSlice';
 import { toPatch } from '../patch/nestedPatch';
 import type { ParameterId } from '../patch/parameters';

@@ -1,4 +1,4 @@
-import { pick } from 'lodash-es';
+import pick from 'lodash-es/pick';
 import { midiSettingsChanged } from '../midi/midiSlice';
 import { noticeShown } from '../notices/noticesSlice';
 import { fromPatch } from '../patch/nestedPatch';

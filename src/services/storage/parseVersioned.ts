@@ -1,4 +1,4 @@
-import { attempt } from 'lodash-es';
+import attempt from 'lodash-es/attempt';
 import * as z from 'zod/mini';
 
 /** Why stored text is of no use to this version of the app. */

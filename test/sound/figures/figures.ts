@@ -1,5 +1,5 @@
 // Every figure of docs/sound.md: its limit, and how it is measured at one sample rate.
-import { range } from 'lodash-es';
+import range from 'lodash-es/range';
 import { BANDS, PARAMETER_LIST } from '../../../src/services/patch/parameters';
 import { clickDb } from '../support/clickDb';
 import { decaySeconds } from '../support/decaySeconds';

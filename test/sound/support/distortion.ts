@@ -1,4 +1,4 @@
-import { mean } from 'lodash-es';
+import mean from 'lodash-es/mean';
 import { distortionIn, spillDbIn } from './impurity';
 import { rmsDb, toDb } from './levels';
 import { STILL } from './rig';

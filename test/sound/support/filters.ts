@@ -1,5 +1,5 @@
 // The measuring filters, from Robert Bristow-Johnson's formulas. They share nothing with the engine's.
-import { range } from 'lodash-es';
+import range from 'lodash-es/range';
 import { dot, powerToDb } from './levels';
 
 function biquad(samples, [b0, b1, b2], [a0, a1, a2]) {

@@ -1,5 +1,6 @@
 // What does not belong in the spectrum of a processed sine.
-import { range, sumBy } from 'lodash-es';
+import range from 'lodash-es/range';
+import sumBy from 'lodash-es/sumBy';
 import { powerToDb } from './levels';
 import { powerBetween, tonePower, toneWidthHz, type Spectrum } from './spectrum';
 

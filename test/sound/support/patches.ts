@@ -1,4 +1,4 @@
-import { get } from 'lodash-es';
+import get from 'lodash-es/get';
 import factoryPresets from '../../../assets/presets/factory.json';
 import { PARAMETER_LIST } from '../../../src/services/patch/parameters';
 import { encodeValue } from '../../../src/services/patch/storedValues';

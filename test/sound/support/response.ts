@@ -1,4 +1,5 @@
-import { max, min } from 'lodash-es';
+import max from 'lodash-es/max';
+import min from 'lodash-es/min';
 import { powerToDb, scale } from './levels';
 import { binsBetween, responseSpectrum } from './spectrum';
 

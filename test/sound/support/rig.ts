@@ -1,4 +1,4 @@
-import { once } from 'lodash-es';
+import once from 'lodash-es/once';
 import { loadEngineModule } from '../../../scripts/engineModule';
 import { parseCue } from '../../../scripts/rendering/parseCue';
 import { Renderer } from '../../../scripts/rendering/Renderer';

@@ -1,5 +1,6 @@
 import FFT from 'fft.js';
-import { memoize, sum } from 'lodash-es';
+import memoize from 'lodash-es/memoize';
+import sum from 'lodash-es/sum';
 import { dot, type Samples } from './levels';
 
 export interface Spectrum {

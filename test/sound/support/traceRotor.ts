@@ -1,4 +1,5 @@
-import { max, min } from 'lodash-es';
+import max from 'lodash-es/max';
+import min from 'lodash-es/min';
 import { fromDb, toDb } from './levels';
 import { DRY_AMP_AND_ROOM, STILL } from './rig';
 

@@ -1,4 +1,4 @@
-import { chunk } from 'lodash-es';
+import chunk from 'lodash-es/chunk';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Panel } from '../../../components/Panel';

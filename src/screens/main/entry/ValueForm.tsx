@@ -1,4 +1,4 @@
-import { round } from 'lodash-es';
+import round from 'lodash-es/round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';

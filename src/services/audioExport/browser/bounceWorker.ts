@@ -1,5 +1,5 @@
 // Runs in a Worker, which lives for one export.
-import { times } from 'lodash-es';
+import times from 'lodash-es/times';
 import { WasmEngine } from '../../engine/wasm/WasmEngine';
 import { decodeValues } from '../../patch/storedValues';
 import type { BounceCommand, BounceEvent } from './bounceMessages';

@@ -1,4 +1,5 @@
-import { sumBy, times } from 'lodash-es';
+import sumBy from 'lodash-es/sumBy';
+import times from 'lodash-es/times';
 import type { InputChannels } from '../../engine/protocol';
 
 /** How much of one channel goes to each side. */
