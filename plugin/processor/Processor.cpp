@@ -75,10 +75,12 @@ HostParameter* Processor::getBypassParameter() const {
   return wrapperType == wrapperType_LV2 ? nullptr : &parameter(ParameterId::bypass);
 }
 
+// While the port stays enabled, the `bypass` parameter is left to automation.
 void Processor::applyLv2Bypass(bool isBypassed) noexcept {
-  const auto value = static_cast<float>(isBypassed);
-  if (wrapperType != wrapperType_LV2 || engine_.parameters().get(ParameterId::bypass) == value) return;
-  engine_.parameters().set(ParameterId::bypass, value);
+  if (wrapperType != wrapperType_LV2) return;
+  const bool wasBypassed = std::exchange(isLv2Bypassed_, isBypassed);
+  if (isBypassed || wasBypassed)
+    engine_.parameters().set(ParameterId::bypass, static_cast<float>(isBypassed));
 }
 
 void Processor::processBlock(juce::AudioBuffer<float>& audio, juce::MidiBuffer& midi) {

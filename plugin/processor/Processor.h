@@ -72,6 +72,7 @@ class Processor final : public juce::AudioProcessor {
   SharedEngine engine_;
   std::array<HostParameter*, kParameterCount> parameters_{};
   double secondsPerFrame_ = 0.0;
+  bool isLv2Bypassed_ = false;
   HostTimeline timeline_;
   OfflineBounce bounce_{engine_};
   std::atomic<bool> needsReset_{false};

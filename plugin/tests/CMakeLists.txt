@@ -44,7 +44,7 @@ gyrefold_warn_about(PluginBench.cpp)
 target_link_libraries(gyrefold_plugin_bench PRIVATE gyrefold_test_host)
 gyrefold_optimise(gyrefold_plugin_bench 0)
 
-set(with_display xvfb-run --auto-servernum "--server-args=-screen 0 1600x1000x24")
+set(with_display xvfb-run --auto-servernum "--server-args=-noreset -screen 0 1600x1000x24")
 set(run_typescript "${NODE_EXECUTABLE}" --import tsx)
 add_test(NAME plugin_hosted_tests COMMAND plugin_hosted_tests --gtest_filter=-EditorWindow.*)
 add_test(NAME plugin_editor_tests

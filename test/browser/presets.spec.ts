@@ -114,6 +114,14 @@ test('import accepts a byte-order mark and CRLF', async ({ page }) => {
   await expect(button(page, 'Load Café 夜')).toBeVisible();
 });
 
+test('import and export confirm the number of presets', async ({ page }) => {
+  await button(page, 'Presets').click();
+  await importFile(page, version1('export'));
+  await expect(page.getByText('Imported 2 presets.')).toBeVisible();
+  await button(page, 'Export all').click();
+  await expect(page.getByText('Exported 2 presets.')).toBeVisible();
+});
+
 test('import rejects a file over 10 MB and names the cause', async ({ page }) => {
   await button(page, 'Presets').click();
   await importFile(page, ' '.repeat(11 * 2 ** 20));

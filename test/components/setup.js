@@ -5,6 +5,11 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// i18next would otherwise show the key itself.
+require('../../src/services/language/i18n').i18n.options.parseMissingKeyHandler = (key) => {
+  throw new Error(`No translation matches the key ${key}.`);
+};
+
 // Reanimated finishes starting on a real frame, so the clock is faked only after that, and only once.
 beforeAll(async () => {
   await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));

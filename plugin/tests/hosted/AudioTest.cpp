@@ -115,6 +115,7 @@ TEST(PluginAudio, HostBypassOutputsInputDelayedByReportedLatency) {
     const Audio input = createNoise(kFrameCount);
     Audio output = input;
     juce::MidiBuffer midi;
+    plugin->getBypassParameter()->setValue(1);
     plugin->processBlockBypassed(output, midi);
 
     // Hosts learn of a new latency asynchronously.
@@ -126,6 +127,17 @@ TEST(PluginAudio, HostBypassOutputsInputDelayedByReportedLatency) {
       expected.copyFrom(channel, latencyFrames, input, channel, 0, kFrameCount - latencyFrames);
     EXPECT_EQ(getMaxDifference(output, expected), 0);
   }
+}
+
+TEST(PluginAudio, Lv2BypassParameterMatchesTheEnabledPort) {
+  HostedPlugin byParameter(Format::lv2);
+  HostedPlugin byPort(Format::lv2);
+  byParameter.prepareToPlay();
+  byPort.prepareToPlay();
+  byParameter.setValue(ParameterId::bypass, 1);
+  byPort->getBypassParameter()->setValue(1);
+  const Audio input = createNoise(kRateHz);
+  EXPECT_EQ(getMaxDifference(byParameter.processAudio(input), byPort.processAudio(input)), 0);
 }
 
 TEST(PluginAudio, OutputIsSilentAfterReportedTail) {

@@ -1,5 +1,9 @@
 #include "tests/support/HostWindow.h"
 
+#include <sys/eventfd.h>
+#include <unistd.h>
+
+#include <future>
 #include <stdexcept>
 
 #include "tests/support/MessageThread.h"
@@ -29,6 +33,20 @@ juce::Rectangle<int> findMatchingBounds(juce::Rectangle<int> searchArea, Predica
   return bounds;
 }
 
+/// Returns once the message loop has run every callback of its current poll.
+void waitForNextPoll() {
+  const int readableDescriptor = eventfd(1, EFD_CLOEXEC);
+  const auto polled = std::make_shared<std::promise<void>>();
+  runOnMessageThread([&] {
+    juce::LinuxEventLoop::registerFdCallback(readableDescriptor, [polled](int descriptor) {
+      juce::LinuxEventLoop::unregisterFdCallback(descriptor);
+      polled->set_value();
+    });
+  });
+  polled->get_future().wait();
+  close(readableDescriptor);
+}
+
 }  // namespace
 
 HostWindow::HostWindow(HostedPlugin& plugin) {
@@ -51,6 +69,8 @@ HostWindow::~HostWindow() {
     editor_.reset();
     frame_.reset();
   });
+  // JUCE 7's VST3 host crashes if the plugin is deleted while a callback of the editor is still pending.
+  waitForNextPoll();
 }
 
 EditorSize HostWindow::getSize() const {

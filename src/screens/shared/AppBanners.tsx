@@ -54,7 +54,7 @@ function NoticeBanner({ notice }: { notice: Notice }) {
   return (
     <Banner
       tone={notice.tone}
-      message={t(notice.messageKey, { replace: notice.values })}
+      message={t(notice.messageKey, { replace: notice.values, count: notice.values?.count })}
       onDismiss={() => dispatch(noticeDismissed(notice.messageKey))}
     />
   );

@@ -5,7 +5,8 @@ import type { ParseKeys } from 'i18next';
 export interface Notice {
   tone: 'info' | 'error';
   messageKey: ParseKeys;
-  values?: Record<string, string | number>;
+  /** `count` also selects the plural form. */
+  values?: Record<string, string | number> & { count?: number };
 }
 
 export const noticesSlice = createSlice({
