@@ -10,16 +10,16 @@ namespace gyrefold {
 
 /// The phone app's player, file requests and key input. It outlives JavaScript reloads, and is the only
 /// class exported from the library that contains JUCE. Construct and destroy it on the main thread.
-class [[gnu::visibility("default")]] PhoneShell {
+class __attribute__((visibility("default"))) PhoneShell {
  public:
-  PhoneShell(PhonePlatform & platform, const PhoneDirectories& directories);
+  PhoneShell(PhonePlatform& platform, const PhoneDirectories& directories);
   ~PhoneShell();
   PhoneShell(const PhoneShell&) = delete;
   PhoneShell& operator=(const PhoneShell&) = delete;
 
   // Called on the JavaScript thread. None of these blocks.
 
-  void attachClient(ShellClient & client);
+  void attachClient(ShellClient& client);
   void detachClient(const ShellClient& client);
   void queueCommand(std::string json);
 

@@ -77,9 +77,8 @@ InterfaceView::InterfaceView(WebView::Callbacks callbacks)
 }
 
 void InterfaceView::serve(Requests& requests, ShellKind kind) {
-  requests.add("describeShell", [kind](const Json&) {
-    return Json{{"standalone", kind == ShellKind::standalone}};
-  });
+  const bool isStandalone = kind == ShellKind::standalone;
+  requests.add("describeShell", [isStandalone](const Json&) { return Json{{"standalone", isStandalone}}; });
   serveStorage(requests, sharedDataFolder());
   serveUserFiles(requests, dialogs());
 }

@@ -10,11 +10,13 @@
 
 // Xlib's macros collide with JUCE's identifiers, so it comes last.
 #include <X11/Xlib.h>
+#include <X11/Xutil.h>
 
 namespace gyrefold::test {
 namespace {
 
 constexpr std::uint32_t kFirstBandColour = 0xFFFF8A5B;
+constexpr std::uint32_t kOpaque = 0xFF000000;
 
 class WindowFrame final : public juce::Component {
  public:
@@ -83,12 +85,24 @@ void HostWindow::setSize(EditorSize size) const {
   runOnMessageThread([&] { editor_->setSize(size.width, size.height); });
 }
 
+// Not juce::createSnapshotOfNativeWindow: its image has an uninitialised flag, and can detach the plugin's
+// shared memory.
 juce::Image HostWindow::takeScreenshot() const {
-  juce::Image screenshot;
-  runOnMessageThread([&] {
-    screenshot =
-        juce::SoftwareImageType().convert(juce::createSnapshotOfNativeWindow(frame_->getWindowHandle()));
-  });
+  static Display* const display = XOpenDisplay(nullptr);
+  const EditorSize size = getSize();
+  XImage* const source =
+      XGetImage(display, XDefaultRootWindow(display), 0, 0, static_cast<unsigned>(size.width),
+                static_cast<unsigned>(size.height), AllPlanes, ZPixmap);
+  if (source == nullptr) throw std::runtime_error("XGetImage failed: the editor must fit on the screen.");
+  const juce::Image screenshot(juce::Image::RGB, size.width, size.height, false, juce::SoftwareImageType());
+  const juce::Image::BitmapData pixels(screenshot, juce::Image::BitmapData::writeOnly);
+  for (int y = 0; y < size.height; ++y) {
+    for (int x = 0; x < size.width; ++x) {
+      pixels.setPixelColour(x, y,
+                            juce::Colour(kOpaque | static_cast<std::uint32_t>(XGetPixel(source, x, y))));
+    }
+  }
+  XDestroyImage(source);
   return screenshot;
 }
 

@@ -81,13 +81,13 @@ class Doppler {
       // Lanes with the same whole delay read consecutive samples. Mostly that is all of them.
       std::int32_t moved = whole[0] - firstWhole;
       FloatsPair sides = interpolate<kPairs>(kernel, offset, left - moved, right + moved);
-      for (unsigned lanes = lanesWhere(whole == whole[0]); lanes != kAllLanes;) [[unlikely]] {
-          const std::int32_t other = whole[std::countr_one(lanes)];
-          moved = other - firstWhole;
-          const FloatsPair more = interpolate<kPairs>(kernel, offset, left - moved, right + moved);
-          sides = {whole == other ? more.first : sides.first, whole == other ? more.second : sides.second};
-          lanes |= lanesWhere(whole == other);
-        }
+      for (unsigned lanes = lanesWhere(whole == whole[0]); __builtin_expect(lanes != kAllLanes, 0);) {
+        const std::int32_t other = whole[std::countr_one(lanes)];
+        moved = other - firstWhole;
+        const FloatsPair more = interpolate<kPairs>(kernel, offset, left - moved, right + moved);
+        sides = {whole == other ? more.first : sides.first, whole == other ? more.second : sides.second};
+        lanes |= lanesWhere(whole == other);
+      }
       store(&output.left[index], sides.first);
       store(&output.right[index], sides.second);
     }

@@ -4,7 +4,7 @@ import { WasmEngine } from '../../engine/wasm/WasmEngine';
 import { decodeValues } from '../../patch/storedValues';
 import type { BounceCommand, BounceEvent } from './bounceMessages';
 
-const PROGRESS_STEP = 0.01;
+const PROGRESS_INTERVAL_MS = 100;
 
 const emit = (event: BounceEvent) => postMessage(event);
 let channels: Float32Array[] = [];
@@ -23,16 +23,16 @@ function render({ wasmBytes, sampleRateHz, patch }: Extract<BounceCommand, { typ
   // A Blob's bytes are the browser's to hold, on disk if need be, but each Blob costs a call to it.
   let stored: Blob[] = [];
   let recent: Uint8Array<ArrayBuffer>[] = [];
-  let share = 0;
+  let lastReportMs = performance.now();
   let gainDb = 0;
   for (const chunk of engine.bounce({ frameCount: channels[0]?.length ?? 0, read })) {
     if (chunk.startsFile) [stored, recent] = [[], []];
     recent.push(chunk.bytes.slice());
     gainDb = chunk.gainDb;
-    if (chunk.progress < share + PROGRESS_STEP) continue;
-    share = chunk.progress;
+    if (performance.now() - lastReportMs < PROGRESS_INTERVAL_MS) continue;
+    lastReportMs = performance.now();
     stored.push(new Blob(recent.splice(0)));
-    emit({ type: 'progress', share });
+    emit({ type: 'progress', share: chunk.progress });
   }
   emit({ type: 'done', wav: new Blob([...stored, ...recent], { type: 'audio/wav' }), gainDb });
 }
