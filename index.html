@@ -11,6 +11,9 @@
     <title>Gyrefold</title>
     <link rel="icon" href="/icon.svg" />
     <link rel="apple-touch-icon" href="/icon-180.png" />
+    <link rel="preload" href="/assets/fonts/Barlow-Regular.woff2" as="font" crossorigin />
+    <link rel="preload" href="/assets/fonts/Barlow-Medium.woff2" as="font" crossorigin />
+    <link rel="preload" href="/assets/fonts/Barlow-SemiBold.woff2" as="font" crossorigin />
   </head>
   <body>
     <noscript>Gyrefold needs JavaScript.</noscript>

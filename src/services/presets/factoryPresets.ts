@@ -1,3 +1,4 @@
+import memoize from 'lodash-es/memoize';
 import records from '../../../assets/presets/factory.json';
 import { fromPatch } from '../patch/nestedPatch';
 import { summaryOf, type Preset } from './preset';
@@ -8,11 +9,16 @@ interface FactoryPreset extends Preset {
   group: (typeof FACTORY_GROUPS)[number];
 }
 
-/** A preset's place in the file is its program number, so new ones go at the end. */
+/** Decoded on first use, because start-up needs only one. */
+const decodePatch = memoize((patch: object) => fromPatch(patch).values);
+
+/** A preset's position in the file is its program number, so new ones go at the end. */
 export const FACTORY_PRESETS = records.map((record, index) => ({
   ...summaryOf({ ...record, program: index + 1 }),
   group: record.group,
-  values: fromPatch(record.patch).values,
+  get values() {
+    return decodePatch(record.patch);
+  },
 })) as [FactoryPreset, ...FactoryPreset[]];
 
 export const [DEFAULT_PRESET] = FACTORY_PRESETS;
