@@ -13,7 +13,7 @@ const CLIP_LIGHT_MS = 1000;
 
 const INDEX_OF_BAND = { 1: 0, 2: 1, 3: 2, 4: 3 } as const;
 
-export const ofBand = <Item>(items: PerBand<Item>, band: Band) => items[INDEX_OF_BAND[band]];
+const ofBand = <Item>(items: PerBand<Item>, band: Band) => items[INDEX_OF_BAND[band]];
 
 function byBand<Item>(create: (band: Band) => Item): Record<Band, Item> {
   return { 1: create(1), 2: create(2), 3: create(3), 4: create(4) };
