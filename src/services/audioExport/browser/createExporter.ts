@@ -12,7 +12,10 @@ const PIECE_FRAMES = 2 ** 20;
 const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve));
 
 /** Renders one file at a time in a Worker, with an engine of its own, at the file's own rate. */
-export function createExporter(emit: (event: ExportEvent) => void) {
+export function createExporter(
+  emit: (event: ExportEvent) => void,
+  getDecodedBuffer: (uri: string) => AudioBuffer | null,
+) {
   let current: Worker | null = null;
 
   function cancel(): void {
@@ -24,7 +27,10 @@ export function createExporter(emit: (event: ExportEvent) => void) {
   async function feed(worker: Worker, uri: string, patch: StoredValues): Promise<void> {
     const post = (command: BounceCommand, transfer: Transferable[] = []) =>
       worker.postMessage(command, transfer);
-    const [buffer, wasmBytes] = await Promise.all([decodeAudioFile(uri), fetchEngineBytes()]);
+    const [buffer, wasmBytes] = await Promise.all([
+      getDecodedBuffer(uri) ?? decodeAudioFile(uri),
+      fetchEngineBytes(),
+    ]);
     post({ type: 'begin', frameCount: buffer.length, channelCount: buffer.numberOfChannels });
     for (let firstFrame = 0; firstFrame < buffer.length && worker === current; firstFrame += PIECE_FRAMES) {
       if (firstFrame > 0 && !document.hidden) await letScreenDraw();

@@ -17,7 +17,7 @@ function createContext(): AudioContext {
 export function createBrowserTransport(): EngineTransport {
   const listeners = new Set<(event: EngineEvent) => void>();
   const patch: StoredValues = {};
-  const exporter = createExporter(emit);
+  const exporter = createExporter(emit, (uri) => player?.getOriginalBuffer(uri) ?? null);
   const midiInputs = createMidiInputs(emit, (bytes) => effect?.post({ type: 'midi', bytes }));
   let player: Player | null = null;
   let effect: Effect | null = null;

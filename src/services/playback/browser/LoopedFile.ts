@@ -1,12 +1,12 @@
 import type { EngineEventOf } from '../../engine/protocol';
-import { decodeLoop } from './decodeAudioFile';
+import { decodeLoop, type DecodedLoop } from './decodeAudioFile';
 import { FileTooLargeError } from './inspectAudioFile';
 import type { Feed, Source } from './Source';
 
 /** A file that plays round and round, and carries on after a pause from where it was. */
 export class LoopedFile implements Source {
   readonly outcome: Promise<EngineEventOf<'fileLoaded' | 'fileError'>>;
-  private buffer: AudioBuffer | null = null;
+  private decoded: DecodedLoop | null = null;
   private positionS = 0;
 
   constructor(
@@ -14,9 +14,9 @@ export class LoopedFile implements Source {
     readonly uri: string,
   ) {
     this.outcome = decodeLoop(uri, context.sampleRate).then(
-      (buffer) => {
-        this.buffer = buffer;
-        return { type: 'fileLoaded', uri, durationS: buffer.duration };
+      (decoded) => {
+        this.decoded = decoded;
+        return { type: 'fileLoaded', uri, durationS: decoded.loop.duration };
       },
       (error: unknown) => ({
         type: 'fileError',
@@ -26,10 +26,15 @@ export class LoopedFile implements Source {
     );
   }
 
+  getOriginalBuffer(): AudioBuffer | null {
+    return this.decoded?.original ?? null;
+  }
+
   async open(): Promise<Feed | null> {
     await this.outcome;
-    const { buffer, context } = this;
-    if (buffer === null) return null;
+    const { decoded, context } = this;
+    if (decoded === null) return null;
+    const buffer = decoded.loop;
     const node = new AudioBufferSourceNode(context, { buffer, loop: true });
     const startTimeS = context.currentTime;
     // From a place between two samples the browser would interpolate, and dull the treble.

@@ -44,6 +44,12 @@ export class Player {
     void file.outcome.then((event) => file === this.source && this.emit(event));
   }
 
+  /** The samples of `uri` at the file's own rate, if playback already holds them. */
+  getOriginalBuffer(uri: string): AudioBuffer | null {
+    const { source } = this;
+    return source instanceof LoopedFile && source.uri === uri ? source.getOriginalBuffer() : null;
+  }
+
   setMonitor(isOn: boolean): void {
     this.isMonitoring = isOn;
     this.applyMonitor();

@@ -56,12 +56,19 @@ export async function decodeAudioFile(uri: string): Promise<AudioBuffer> {
   return decode(file, sampleRateHz);
 }
 
-/** One or two channels at the given rate, whose end runs on into their start. */
-export async function decodeLoop(uri: string, wantedRateHz: number): Promise<AudioBuffer> {
+export interface DecodedLoop {
+  /** One or two channels at the playback rate, whose end runs on into their start. */
+  loop: AudioBuffer;
+  /** The same at the file's own rate. Null for a long file that was resampled. */
+  original: AudioBuffer | null;
+}
+
+export async function decodeLoop(uri: string, playbackRateHz: number): Promise<DecodedLoop> {
   const { file, sampleRateHz } = await readDecodable(uri);
-  const loop = await decode(file, wantedRateHz);
-  if (sampleRateHz !== wantedRateHz && loop.duration <= LONGEST_MENDED_S) {
-    await mendSeam(loop, await decode(file, sampleRateHz));
-  }
-  return loop;
+  const loop = await decode(file, playbackRateHz);
+  if (sampleRateHz === playbackRateHz) return { loop, original: loop };
+  if (loop.duration > LONGEST_MENDED_S) return { loop, original: null };
+  const original = await decode(file, sampleRateHz);
+  await mendSeam(loop, original);
+  return { loop, original };
 }
