@@ -22,12 +22,14 @@ export const PresetList = memo(function PresetList({
   const isLoading = useAppSelector(({ presets }) => !presets.listing && !presets.hasListingFailed);
   const lastSavedAt = useAppSelector(({ presets }) => presets.listing?.presets[0]?.updatedAt);
   const list = useRef<FlashListRef<Row>>(null);
-  // What was just found or saved is at the top.
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [query, lastSavedAt]);
+  // What was just saved is at the top.
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [lastSavedAt]);
 
   if (isLoading) return <EmptyState isLoading message={t('presets.loading')} />;
   return (
     <FlashList
+      // FlashList throws if a recycled cell reports its size after a search has removed its index.
+      key={query}
       ref={list}
       data={rows}
       getItemType={(row) => row.kind}
