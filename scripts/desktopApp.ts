@@ -3,6 +3,7 @@ import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import attempt from 'lodash-es/attempt';
 import { createTemporaryDirectory, findTool } from './tools';
 
 const START_TIMEOUT_MS = 60_000;
@@ -33,7 +34,8 @@ export function launchDesktopApp(program: string, settings: object): ChildProces
 /** Retries, because clicks are lost until the page has loaded. */
 export async function pressPlay(): Promise<void> {
   for (const endMs = Date.now() + START_TIMEOUT_MS; Date.now() < endMs;) {
-    clickInWindow(PLAY_BUTTON);
+    // xdotool's search fails with BadWindow if a start-up window closes while it runs.
+    attempt(() => clickInWindow(PLAY_BUTTON));
     await sleep(3000);
     if (isDesktopAppPlaying()) return;
   }
