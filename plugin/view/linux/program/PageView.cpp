@@ -12,9 +12,6 @@ namespace {
 constexpr const char* kScheme = "gyrefold";
 constexpr const char* kPageAddress = "gyrefold://interface/";
 
-/// WebKit releases unused memory from half of this limit on, and never kills the page for exceeding it.
-constexpr guint kMemoryLimitMegabytes = 512;
-
 constexpr const char* kBridgeScript = R"(window.gyrefoldView = {
   send: (json) => webkit.messageHandlers.message.postMessage(json),
   listen: (listener) => (gyrefoldView.listener = listener),
@@ -31,16 +28,8 @@ void servePage(WebKitURISchemeRequest* request, gpointer /*unused*/) {
   webkit_uri_scheme_request_finish(request, stream, size, "text/html");
 }
 
-WebKitWebContext* createContext() {
-  g_autoptr(WebKitWebsiteDataManager) dataManager = webkit_website_data_manager_new_ephemeral();
-  g_autoptr(WebKitMemoryPressureSettings) memorySettings = webkit_memory_pressure_settings_new();
-  webkit_memory_pressure_settings_set_memory_limit(memorySettings, kMemoryLimitMegabytes);
-  return WEBKIT_WEB_CONTEXT(g_object_new(WEBKIT_TYPE_WEB_CONTEXT, "website-data-manager", dataManager,
-                                         "memory-pressure-settings", memorySettings, nullptr));
-}
-
 WebKitWebView* createView() {
-  g_autoptr(WebKitWebContext) context = createContext();
+  g_autoptr(WebKitWebContext) context = webkit_web_context_new_ephemeral();
   webkit_web_context_set_cache_model(context, WEBKIT_CACHE_MODEL_DOCUMENT_VIEWER);
   webkit_web_context_register_uri_scheme(context, kScheme, servePage, nullptr, nullptr);
   webkit_security_manager_register_uri_scheme_as_secure(webkit_web_context_get_security_manager(context),

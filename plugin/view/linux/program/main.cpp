@@ -68,6 +68,12 @@ class ViewProgram {
   PlugWindow window_;
 };
 
+/// JavaScriptCore sizes its heap by the machine's RAM, and would let 300 MB of garbage accumulate.
+void limitScriptHeapGrowth() {
+  constexpr unsigned kAssumedRamBytes = 256U << 20U;
+  g_setenv("JSC_forceRAMSize", std::to_string(kAssumedRamBytes).c_str(), FALSE);
+}
+
 /// The editor's window is an X window even on Wayland, and the editor decides the scale.
 void startGtk() {
   constexpr int kUnscaledDpi = 96 * 1024;
@@ -87,6 +93,7 @@ int main(int argumentCount, char** arguments) {
     g_printerr("Gyrefold's plugin and desktop app start this program themselves.\n");
     return EXIT_FAILURE;
   }
+  gyrefold::limitScriptHeapGrowth();
   gyrefold::startGtk();
   gyrefold::ViewProgram program(std::strtoul(arguments[1], nullptr, 10));
   gtk_main();
