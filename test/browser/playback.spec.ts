@@ -62,6 +62,25 @@ test('starting, looping, pausing and changing the source make no click', async (
   expect(peakOf(all.subarray(-128))).toBeLessThan(1e-4);
 });
 
+test('starting makes no click when commands reach the audio thread late', async ({ page }) => {
+  await page.addInitScript(() => {
+    window.AudioWorkletNode = class extends AudioWorkletNode {
+      constructor(...options) {
+        super(...options);
+        const postMessage = this.port.postMessage.bind(this.port);
+        this.port.postMessage = (command) => setTimeout(postMessage, 100, command);
+      }
+    };
+  });
+  const output = await openAudioSource(page, { bypass: true });
+  await loadFile(page, { name: 'a.wav', buffer: wavFile({ seconds: 0.1 }) });
+  await button(page, 'Play').click();
+
+  const { left } = await output.take(2);
+  expect(peakOf(left)).toBeCloseTo(TONE_LEVEL, 2);
+  expect(sharpestCorner(left)).toBeLessThan(TONE_LEVEL / 100);
+});
+
 for (const [fault, answer] of [
   ['cannot be fetched', (route) => route.abort()],
   ['is damaged', (route) => route.fulfill({ body: 'no module' })],

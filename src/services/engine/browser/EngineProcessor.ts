@@ -32,7 +32,7 @@ class EngineProcessor extends AudioWorkletProcessor {
   constructor({ processorOptions }: { processorOptions: ProcessorOptions }) {
     super();
     this.engine = new WasmEngine(new WebAssembly.Module(processorOptions.wasmBytes), sampleRate);
-    this.port.onmessage = ({ data }: MessageEvent<ProcessorCommand>) => this.obey(data);
+    this.port.onmessage = ({ data }: MessageEvent<ProcessorCommand>) => this.handleCommand(data);
     this.emit({ type: 'prepared', latencyS: this.engine.latencyFrames / sampleRate });
   }
 
@@ -51,7 +51,7 @@ class EngineProcessor extends AudioWorkletProcessor {
     return true;
   }
 
-  private obey(command: ProcessorCommand): void {
+  private handleCommand(command: ProcessorCommand): void {
     const { engine } = this;
     switch (command.type) {
       case 'setParam':
@@ -85,14 +85,17 @@ class EngineProcessor extends AudioWorkletProcessor {
         engine.setMidiLearning(command.on);
         break;
       case 'midi':
-        this.obeyMidi(command.bytes);
+        this.handleMidi(command.bytes);
         break;
       case 'reset':
         engine.reset();
+        break;
+      case 'flush':
+        this.emit({ type: 'flushed' });
     }
   }
 
-  private obeyMidi(bytes: Uint8Array): void {
+  private handleMidi(bytes: Uint8Array): void {
     const outcome = this.engine.handleMidi(bytes);
     if (outcome?.type === 'learned') this.emit({ type: 'midiLearned', controller: outcome.controller });
     if (outcome?.type === 'program') this.emit({ type: 'programChange', program: outcome.program });

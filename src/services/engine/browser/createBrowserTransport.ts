@@ -53,7 +53,7 @@ export function createBrowserTransport(): EngineTransport {
     player = new Player(context, loading, emitWhileConnected);
   }
 
-  function obey(command: EngineCommand): unknown {
+  function handleCommand(command: EngineCommand): unknown {
     switch (command.type) {
       case 'connect':
         connect();
@@ -98,7 +98,7 @@ export function createBrowserTransport(): EngineTransport {
   return {
     send(command) {
       try {
-        obey(command);
+        handleCommand(command);
       } catch (error) {
         emit({ type: 'failed', message: String(error) });
       }

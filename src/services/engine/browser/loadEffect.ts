@@ -14,6 +14,8 @@ export interface Effect {
   node: AudioNode;
   latencyS: number;
   post: (command: ProcessorCommand) => void;
+  /** Resolves once the audio thread has applied every command posted so far. */
+  flushCommands: () => Promise<void>;
 }
 
 export async function fetchEngineBytes(): Promise<ArrayBuffer> {
@@ -31,10 +33,20 @@ export async function loadEffect(context: AudioContext, emit: (event: EngineEven
     processorOptions: { wasmBytes } satisfies ProcessorOptions,
   });
   node.onprocessorerror = ({ message }) => emit({ type: 'failed', message });
+
+  const pendingFlushes: (() => void)[] = [];
+  const post = (command: ProcessorCommand) => node.port.postMessage(command);
+  const flushCommands = () =>
+    new Promise<void>((resolve) => {
+      pendingFlushes.push(resolve);
+      post({ type: 'flush' });
+    });
+
   return new Promise((resolve) => {
     node.port.onmessage = ({ data }: MessageEvent<ProcessorEvent>) => {
-      if (data.type !== 'prepared') emit(data);
-      else resolve({ node, latencyS: data.latencyS, post: (command) => node.port.postMessage(command) });
+      if (data.type === 'prepared') resolve({ node, latencyS: data.latencyS, post, flushCommands });
+      else if (data.type === 'flushed') pendingFlushes.shift()?.();
+      else emit(data);
     };
   });
 }

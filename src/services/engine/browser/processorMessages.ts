@@ -13,8 +13,10 @@ type SoundCommandType =
 export type ProcessorCommand =
   | Extract<EngineCommand, { type: SoundCommandType }>
   | { type: 'midi'; bytes: Uint8Array }
-  | { type: 'reset' };
+  | { type: 'reset' }
+  | { type: 'flush' };
 
 export type ProcessorEvent =
   | EngineEventOf<'meters' | 'rotors' | 'state' | 'paramsChanged' | 'midiLearned' | 'programChange'>
-  | { type: 'prepared'; latencyS: number };
+  | { type: 'prepared'; latencyS: number }
+  | { type: 'flushed' };
