@@ -1,4 +1,6 @@
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { renderHints } from './renderHints';
 import { colors } from './theme';
 
 const RING = 'M12 2.5a9.5 9.5 0 1 0 0 19a9.5 9.5 0 0 0 0-19z';
@@ -41,7 +43,13 @@ interface Props {
 
 export function Icon({ name, size = 24, color = colors.text }: Props) {
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" style={{ flexShrink: 0 }} aria-hidden>
+    <Svg
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+      style={[styles.icon, renderHints.unclipped]}
+      aria-hidden
+    >
       <Path
         d={PATHS[name]}
         stroke={color}
@@ -53,3 +61,5 @@ export function Icon({ name, size = 24, color = colors.text }: Props) {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

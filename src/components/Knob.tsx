@@ -4,6 +4,8 @@ import type { Row } from '../services/patch/parameterTable';
 import { positionOf } from '../services/patch/taper';
 import { KnobDial } from './KnobDial';
 import { PanelText } from './PanelText';
+import { Readout } from './Readout';
+import { renderHints } from './renderHints';
 import { Slider } from './slider/Slider';
 import type { SliderControl } from './slider/SliderControl';
 
@@ -25,28 +27,21 @@ function arcOrigin(row: Row): number {
 export function Knob({ control, label, size, color, style }: Props) {
   const position = useSharedValue(positionOf(control.row, control.value));
   return (
-    <Slider control={control} position={position} style={[styles.knob, style]}>
-      <PanelText variant="label" tone="quiet" style={styles.line}>
+    <Slider control={control} position={position} style={[styles.knob, renderHints.block, style]}>
+      <PanelText variant="label" tone="quiet" style={[styles.line, renderHints.block]}>
         {label}
       </PanelText>
       <KnobDial size={size} color={color} position={position} origin={arcOrigin(control.row)} />
-      <PanelText variant="value" style={[styles.line, styles.value]}>
+      <Readout variant="value" style={[styles.line, styles.value]}>
         {control.valueText}
-      </PanelText>
+      </Readout>
     </Slider>
   );
 }
 
 const styles = StyleSheet.create({
   knob: { alignItems: 'center' },
-  // A clip or a stacking context adds a paint chunk, which Chromium processes on every animated frame.
-  line: {
-    position: 'static',
-    overflow: 'visible',
-    alignSelf: 'stretch',
-    lineHeight: 16,
-    textAlign: 'center',
-  },
+  line: { alignSelf: 'stretch', lineHeight: 16, textAlign: 'center' },
   // The dial is open at the bottom, which leaves the value room to move up.
   value: { marginTop: -2 },
 });

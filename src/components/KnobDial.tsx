@@ -1,8 +1,8 @@
 import { memo, useId } from 'react';
-import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { arcPath, pointAt } from './arcPath';
+import { renderHints } from './renderHints';
 import { colors } from './theme';
 
 const SWEEP_DEGREES = 270;
@@ -45,7 +45,7 @@ export const KnobDial = memo(function KnobDial({ size, color, position, origin }
       viewBox="-26 -27.5 52 52"
       fill="none"
       strokeLinecap="round"
-      style={styles.dial}
+      style={[renderHints.centredBlock, renderHints.unclipped]}
       aria-hidden
     >
       <Defs>
@@ -61,5 +61,3 @@ export const KnobDial = memo(function KnobDial({ size, color, position, origin }
     </Svg>
   );
 });
-
-const styles = StyleSheet.create({ dial: { overflow: 'visible' } });

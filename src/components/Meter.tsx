@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { PanelText } from './PanelText';
+import { renderHints } from './renderHints';
 import { colors } from './theme';
 
 const THICKNESS = 7;
@@ -24,7 +25,7 @@ export function Meter({ label, name, level, isClipping }: Props) {
         {label}
       </PanelText>
       <View style={styles.track}>
-        <Animated.View testID="level" style={[styles.bar, filling]} />
+        <Animated.View testID="level" style={[styles.bar, renderHints.movingLayer, filling]} />
       </View>
       <Animated.View testID="clip light" style={[styles.light, glowing]} />
     </View>
@@ -41,7 +42,6 @@ const styles = StyleSheet.create({
     borderRadius: THICKNESS / 2,
     backgroundColor: colors.text,
     transformOrigin: 'left',
-    willChange: 'transform',
   },
   light: { width: THICKNESS, height: THICKNESS, borderRadius: THICKNESS / 2, backgroundColor: colors.danger },
 });

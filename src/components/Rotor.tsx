@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { arcPath, pointAt } from './arcPath';
+import { renderHints } from './renderHints';
 import { colors } from './theme';
 
 const VIEW_BOX = '-68 -68 136 136';
@@ -39,15 +40,22 @@ export function Rotor({ label, size, color, hornShare, isDimmed, angleRad, speed
   const turning = useAnimatedStyle(() => ({ transform: [{ rotate: `${angleRad.get().toFixed(4)}rad` }] }));
   return (
     <View role="img" aria-label={label} style={[styles.rotor, { width: size, height: size }]}>
-      <Svg width={size} height={size} viewBox={VIEW_BOX}>
+      <Svg width={size} height={size} viewBox={VIEW_BOX} style={renderHints.unclipped}>
         <Circle r={67} fill={colors.ground} stroke={colors.line} strokeWidth={1.4} />
         <Path d="M0 -66.5v7" stroke={colors.quiet} strokeWidth={2} />
       </Svg>
-      <Animated.View style={[styles.turning, isDimmed && styles.dimmed, turning]}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, renderHints.movingLayer, isDimmed && styles.dimmed, turning]}
+      >
         {TRAILS.map((trail) => (
           <Trail key={trail.degrees} {...trail} radius={length - 3.5} color={color} speedHz={speedHz} />
         ))}
-        <Svg width={size} height={size} viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
+        <Svg
+          width={size}
+          height={size}
+          viewBox={VIEW_BOX}
+          style={[StyleSheet.absoluteFill, renderHints.unclipped]}
+        >
           <Path
             d={`M0 0V${0.42 * length}`}
             stroke={color}
@@ -74,7 +82,7 @@ function Trail({ degrees, fadeInHz, opacity, radius, color, speedHz }: TrailProp
   const tailRad = (degrees * Math.PI) / 180;
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fading]}>
-      <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
+      <Svg width="100%" height="100%" viewBox={VIEW_BOX} style={renderHints.unclipped}>
         <Defs>
           <LinearGradient
             id={id}
@@ -97,6 +105,5 @@ function Trail({ degrees, fadeInHz, opacity, radius, color, speedHz }: TrailProp
 const styles = StyleSheet.create({
   // The corners of the turning square would otherwise reach over the controls around it.
   rotor: { overflow: 'hidden', pointerEvents: 'none' },
-  turning: { position: 'absolute', inset: 0, willChange: 'transform' },
   dimmed: { opacity: 0.25 },
 });

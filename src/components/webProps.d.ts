@@ -5,9 +5,6 @@ declare module 'react-native' {
   interface ViewProps {
     onKeyDown?: (event: KeyboardEvent) => void;
   }
-  interface ViewStyle {
-    willChange?: 'transform';
-  }
   interface PressableStateCallbackType {
     readonly hovered?: boolean;
   }

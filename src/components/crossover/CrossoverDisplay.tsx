@@ -1,22 +1,19 @@
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeMutable, useDerivedValue, type SharedValue } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { BANDS, type Band } from '../../services/patch/parameters';
-import { GLOBAL_ROWS } from '../../services/patch/parameterTable';
 import { positionOf } from '../../services/patch/taper';
 import { Panel } from '../Panel';
 import type { SliderControl } from '../slider/SliderControl';
 import { bandColors } from '../theme';
+import { BandCurve } from './BandCurve';
 import { BandRegion } from './BandRegion';
-import { AXIS_HEIGHT, axisShareOf, bandCurve, LABEL, spreadLabels } from './crossoverGeometry';
+import { AXIS_HEIGHT, getSplitX, LABEL, spreadLabels, TRACK_SPAN } from './crossoverGeometry';
 import { CrossoverHandle } from './CrossoverHandle';
 import { FrequencyAxis } from './FrequencyAxis';
 
 const PLOT_TOP = LABEL.top + LABEL.height + 1;
-// The axis and the handles' taper are both logarithmic, so a handle's travel is a stretch of the axis.
-const TRACK_START = axisShareOf(GLOBAL_ROWS.crossover1Hz.min);
-const TRACK_SPAN = axisShareOf(GLOBAL_ROWS.crossover1Hz.max) - TRACK_START;
 
 interface Props {
   /** The three splits, from low to high. */
@@ -28,34 +25,29 @@ interface Props {
 export function CrossoverDisplay({ splits, meters, style }: Props) {
   const [{ width, height }, setPlot] = useState({ width: 0, height: 0 });
   const [positions] = useState(() => splits.map(({ row, value }) => makeMutable(positionOf(row, value))));
-  const places = useDerivedValue(() => {
-    const splitXs = positions.map((position) =>
-      Math.round(width * (TRACK_START + TRACK_SPAN * position.get())),
-    );
+  const offsets = useDerivedValue(() => {
+    const splitXs = positions.map((position) => getSplitX(width, position.get()));
     return { splitXs, labelXs: spreadLabels(splitXs, width).map(Math.round) };
   });
-  const regions = BANDS.map((band) => ({
-    band,
-    curve: bandCurve(width, height, splits[band - 2]?.value, splits[band - 1]?.value),
-  }));
+  const drawnBands = width === 0 ? [] : BANDS;
+  const getShape = (band: Band) => ({
+    width,
+    height,
+    color: bandColors[band],
+    lowPosition: positions[band - 2],
+    highPosition: positions[band - 1],
+  });
 
   return (
     <Panel style={[styles.display, width === 0 && styles.unmeasured, style]}>
       <FrequencyAxis />
       <View style={styles.plot} aria-hidden onLayout={({ nativeEvent }) => setPlot(nativeEvent.layout)}>
-        {regions.map(({ band, curve }) => (
-          <BandRegion
-            key={band}
-            curve={curve}
-            width={width}
-            height={height}
-            color={bandColors[band]}
-            level={meters[band].level}
-          />
+        {drawnBands.map((band) => (
+          <BandRegion key={band} {...getShape(band)} level={meters[band].level} />
         ))}
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-          {regions.map(({ band, curve }) => (
-            <Path key={band} d={curve} stroke={bandColors[band]} strokeWidth={1.5} fill="none" />
+          {drawnBands.map((band) => (
+            <BandCurve key={band} {...getShape(band)} />
           ))}
         </Svg>
       </View>
@@ -68,7 +60,7 @@ export function CrossoverDisplay({ splits, meters, style }: Props) {
               control={splits[index]}
               position={position}
               trackLength={width * TRACK_SPAN}
-              places={places}
+              offsets={offsets}
             />
           ),
       )}

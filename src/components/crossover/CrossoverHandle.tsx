@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue, type SharedValue } from 'react-native-reanimated';
-import { PanelText } from '../PanelText';
+import { Readout } from '../Readout';
+import { renderHints } from '../renderHints';
 import { Slider } from '../slider/Slider';
 import type { SliderControl } from '../slider/SliderControl';
 import { colors } from '../theme';
@@ -17,15 +18,15 @@ interface Props {
   index: number;
   position: SharedValue<number>;
   trackLength: number;
-  places: DerivedValue<{ splitXs: number[]; labelXs: number[] }>;
+  offsets: DerivedValue<{ splitXs: number[]; labelXs: number[] }>;
 }
 
 /** A line at the split, under a label that steps aside for its neighbours and keeps a leader to it. */
-export function CrossoverHandle({ control, index, position, trackLength, places }: Props) {
-  const line = useAnimatedStyle(() => ({ transform: [{ translateX: places.get().splitXs[index] ?? 0 }] }));
-  const label = useAnimatedStyle(() => ({ transform: [{ translateX: places.get().labelXs[index] ?? 0 }] }));
+export function CrossoverHandle({ control, index, position, trackLength, offsets }: Props) {
+  const line = useAnimatedStyle(() => ({ transform: [{ translateX: offsets.get().splitXs[index] ?? 0 }] }));
+  const label = useAnimatedStyle(() => ({ transform: [{ translateX: offsets.get().labelXs[index] ?? 0 }] }));
   const leader = useAnimatedStyle(() => {
-    const aside = (places.get().labelXs[index] ?? 0) - (places.get().splitXs[index] ?? 0);
+    const aside = (offsets.get().labelXs[index] ?? 0) - (offsets.get().splitXs[index] ?? 0);
     const lean = Math.sign(aside) * Math.max(0, Math.abs(aside) - FLAT_REACH);
     const stretch = Math.hypot(lean, LEADER_HEIGHT) / LEADER_HEIGHT;
     return { transform: [{ rotate: `${Math.atan2(lean, LEADER_HEIGHT)}rad` }, { scaleY: stretch }] };
@@ -33,15 +34,15 @@ export function CrossoverHandle({ control, index, position, trackLength, places 
 
   return (
     <>
-      <Animated.View style={[styles.line, line]}>
+      <Animated.View style={[styles.line, renderHints.movingLayer, line]}>
         <Animated.View style={[styles.leader, leader]} />
       </Animated.View>
-      <Animated.View style={[styles.column, label]}>
+      <Animated.View style={[styles.column, renderHints.movingLayer, label]}>
         <Slider control={control} position={position} trackLength={trackLength} style={styles.grip}>
           <View style={styles.label}>
-            <PanelText variant="control" tone="ground" style={styles.figure}>
+            <Readout variant="control" tone="ground" style={styles.figure}>
               {control.valueText}
-            </PanelText>
+            </Readout>
           </View>
         </Slider>
       </Animated.View>
@@ -58,7 +59,6 @@ const styles = StyleSheet.create({
     width: LINE_WIDTH,
     backgroundColor: colors.text,
     pointerEvents: 'none',
-    willChange: 'transform',
   },
   leader: {
     top: -LEADER_HEIGHT,
@@ -72,7 +72,6 @@ const styles = StyleSheet.create({
     bottom: AXIS_HEIGHT,
     left: -LABEL.width / 2,
     width: LABEL.width,
-    willChange: 'transform',
   },
   grip: { flex: 1, paddingTop: LABEL.top - 3 },
   label: {

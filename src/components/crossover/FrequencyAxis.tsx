@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PanelText } from '../PanelText';
 import { colors } from '../theme';
-import { AXIS_HEIGHT, axisShareOf } from './crossoverGeometry';
+import { AXIS_HEIGHT, getAxisFraction } from './crossoverGeometry';
 
 const MARKS_HZ = [50, 100, 200, 500, 1000, 2000, 5000, 10_000];
 const MARK_WIDTH = 30;
@@ -11,7 +11,7 @@ export const FrequencyAxis = memo(function FrequencyAxis() {
   return (
     <View style={StyleSheet.absoluteFill} aria-hidden>
       {MARKS_HZ.map((markHz) => (
-        <View key={markHz} style={[styles.mark, { left: `${100 * axisShareOf(markHz)}%` }]}>
+        <View key={markHz} style={[styles.mark, { left: `${100 * getAxisFraction(markHz)}%` }]}>
           <View style={styles.gridLine} />
           <PanelText tone="quiet" style={styles.figure}>
             {markHz < 1000 ? markHz : `${markHz / 1000}k`}

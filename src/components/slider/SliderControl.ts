@@ -10,6 +10,8 @@ export interface SliderControl {
   /** Where the control stops short of its row's range. */
   limits?: { min: number; max: number };
   onChange: (value: number) => void;
+  /** Replaces `onChange` during a drag, when it is called in every frame. */
+  onDrag: (value: number) => void;
   onGestureBegin: () => void;
   onGestureEnd: () => void;
   /** The user wants to type the value. */

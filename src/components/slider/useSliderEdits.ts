@@ -16,6 +16,7 @@ export function useSliderEdits({
   value,
   limits,
   onChange,
+  onDrag,
   onGestureBegin,
   onGestureEnd,
 }: SliderControl) {
@@ -38,16 +39,16 @@ export function useSliderEdits({
     [endBurst, setInGesture],
   );
 
-  const change = (wanted: number) => onChange(clamp(wanted, min, max));
+  const change = (target: number) => onChange(clamp(target, min, max));
 
   return {
     min,
     max,
     isDragging,
     endBurst: () => endBurst.flush(),
-    jumpTo: (wanted: number) => {
+    jumpTo: (target: number) => {
       endBurst.flush();
-      change(wanted);
+      change(target);
     },
     step: useLatest((steps: number, isFine: boolean) => {
       if (isDragging) return;
@@ -62,7 +63,7 @@ export function useSliderEdits({
     }),
     onDrag: useLatest((position: number) => {
       const exact = valueAt(row, position);
-      change(row.kind === 'range' ? roundAsShown(row, exact) : exact);
+      onDrag(clamp(row.kind === 'range' ? roundAsShown(row, exact) : exact, min, max));
     }),
   };
 }

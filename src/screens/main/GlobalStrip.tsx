@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Meter } from '../../components/Meter';
 import { Panel } from '../../components/Panel';
+import { renderHints } from '../../components/renderHints';
 import { space } from '../../components/theme';
 import { useLive } from '../shared/LiveScope';
 import { SpeedSwitch } from '../shared/SpeedSwitch';
@@ -17,7 +18,7 @@ export function GlobalStrip({ style }: { style?: StyleProp<ViewStyle> }) {
   const isCompact = bands === 'tabs';
   const knob = { size: knobSize, style: isCompact ? styles.narrowKnob : styles.knob };
   return (
-    <Panel style={[styles.strip, !isCompact && styles.airy, style]}>
+    <Panel style={[styles.strip, renderHints.cachedLayer, !isCompact && styles.airy, style]}>
       {bands === 'row' && <SpeedSwitch style={styles.speed} onLongPress={openSpeedEntry} />}
       <ParameterKnob id="inputDb" {...knob} />
       <View style={[styles.meters, !isCompact && styles.airyMeters]}>

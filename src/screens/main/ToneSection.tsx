@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Panel } from '../../components/Panel';
 import { PanelText } from '../../components/PanelText';
+import { renderHints } from '../../components/renderHints';
 import { Segmented } from '../../components/Segmented';
 import { space } from '../../components/theme';
 import type { ChoiceId, ParameterId } from '../../services/patch/parameters';
@@ -24,7 +25,9 @@ export function ToneSection({ choiceId, knobIds }: { choiceId: ChoiceId; knobIds
     flexGrow: cells.length,
   });
   return (
-    <Panel style={[styles.section, isRoomy && (isWide ? styles.wide : styles.shared)]}>
+    <Panel
+      style={[styles.section, renderHints.cachedLayer, isRoomy && (isWide ? styles.wide : styles.shared)]}
+    >
       <View style={[styles.choice, isWide && styles.wideChoice]}>
         <PanelText
           role="heading"

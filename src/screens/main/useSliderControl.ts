@@ -1,6 +1,7 @@
 import type { SliderControl } from '../../components/slider/SliderControl';
 import { PARAMETERS, type ParameterId } from '../../services/patch/parameters';
 import { gestureBegan, gestureEnded, parameterEdited } from '../../services/patch/patchSlice';
+import { batchRender } from '../../services/store/batchRender';
 import { useAppDispatch } from '../../services/store/hooks';
 import { useParameterText } from '../shared/useParameterText';
 import { useOpenEntry } from './ControlArea';
@@ -18,6 +19,7 @@ export function useSliderControl(id: ParameterId): SliderControl {
     valueText: textOf(id, value),
     limits,
     onChange: (edited) => dispatch(parameterEdited({ id, value: edited })),
+    onDrag: (edited) => dispatch(batchRender(parameterEdited({ id, value: edited }))),
     onGestureBegin: () => dispatch(gestureBegan(id)),
     onGestureEnd: () => dispatch(gestureEnded(id)),
     onOpenEntry: useOpenEntry(id),

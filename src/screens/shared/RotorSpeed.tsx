@@ -1,8 +1,14 @@
-import type { Band } from '../../services/patch/parameters';
-import { useSpeedText } from './LiveScope';
+import { useIsFocused } from '@react-navigation/native';
+import { getBandItem, type Band } from '../../services/patch/parameters';
+import { useAppSelector } from '../../services/store/hooks';
 import { useParameterText } from './useParameterText';
 
-/** A rotor's live speed in hertz, as bare figures to put inside a Text. */
+/** A rotor's live speed in hertz, as a string to put inside a Text. A covered screen keeps its last value. */
 export function RotorSpeed({ band }: { band: Band }) {
-  return useParameterText().typeset(useSpeedText(band));
+  const isFocused = useIsFocused();
+  const speedText = useAppSelector(
+    ({ live }) => getBandItem(live.rotors, band).currentHz.toFixed(2),
+    (previous, next) => previous === next || !isFocused,
+  );
+  return useParameterText().typeset(speedText);
 }

@@ -1,3 +1,4 @@
+import { batchRender } from '../store/batchRender';
 import type { ServiceContext } from '../store/ServiceContext';
 import { metersReported, rotorsReported } from './liveSlice';
 
@@ -6,9 +7,9 @@ export function startLive({ dispatch, getState, onEngine }: ServiceContext): voi
   // A report that was on its way when the sound stopped would leave the meters standing.
   const isRunning = () => getState().connection.isRunning;
   onEngine('meters', ({ inputDb, outputDb, bandsDb }) => {
-    if (isRunning()) dispatch(metersReported({ inputDb, outputDb, bandsDb }));
+    if (isRunning()) dispatch(batchRender(metersReported({ inputDb, outputDb, bandsDb })));
   });
   onEngine('rotors', ({ rotors }) => {
-    if (isRunning()) dispatch(rotorsReported(rotors));
+    if (isRunning()) dispatch(batchRender(rotorsReported(rotors)));
   });
 }

@@ -1,67 +1,42 @@
-import isEqual from 'lodash-es/isEqual';
-import throttle from 'lodash-es/throttle';
 import { useCallback, useEffect, useState } from 'react';
 import { useFrameCallback, type FrameInfo } from 'react-native-reanimated';
 import { selectIsReporting } from '../engine/connectionSlice';
+import { useServices } from '../Services';
 import { useAppSelector, useAppStore } from '../store/hooks';
 import { createLiveValues, type LiveValues } from './createLiveValues';
-import type { LiveState } from './liveSlice';
 import { advanceRotor } from './rotorMotion';
 
-/** Figures that change faster than this cannot be read. */
-const READ_OUT_MS = 100;
-
-const speedTextsOf = ({ rotors }: LiveState) => rotors.map(({ currentHz }) => currentHz.toFixed(2));
-
-function useTurningRotors({ rotors }: LiveValues, isTurning: boolean): void {
-  const turn = useCallback(
+function useRotorAnimation({ rotors }: LiveValues, isActive: boolean): void {
+  const advanceRotors = useCallback(
     ({ timeSincePreviousFrame }: FrameInfo) => {
       'worklet';
       for (const rotor of Object.values(rotors)) advanceRotor(rotor, (timeSincePreviousFrame ?? 0) / 1000);
     },
     [rotors],
   );
-  const frames = useFrameCallback(turn, false);
-  useEffect(() => frames.setActive(isTurning), [frames, isTurning]);
+  const frameCallback = useFrameCallback(advanceRotors, false);
+  useEffect(() => frameCallback.setActive(isActive), [frameCallback, isActive]);
 }
 
-/** The one subscriber that copies meters and rotors out of the store. Unless shown, it does nothing. */
-export function useLiveValues(isShown: boolean) {
+/** Meters and rotors as shared values. They start from the store, and follow the engine while `isVisible`. */
+export function useLiveValues(isVisible: boolean): LiveValues {
+  const { engine } = useServices();
   const store = useAppStore();
+  const isRunning = useAppSelector((state) => state.connection.isRunning);
   const [values] = useState(() => createLiveValues(store.getState().live));
-  const [speedTexts, setSpeedTexts] = useState(() => speedTextsOf(store.getState().live));
-  useTurningRotors(values, useAppSelector(selectIsReporting) && isShown);
+  useRotorAnimation(values, useAppSelector(selectIsReporting) && isVisible);
 
   useEffect(() => {
-    if (!isShown) return undefined;
-    let copied: LiveState | undefined;
-    let written: string[] = [];
-
-    const writeSpeeds = throttle(() => {
-      const texts = speedTextsOf(store.getState().live);
-      if (!isEqual(texts, written)) setSpeedTexts(texts);
-      written = texts;
-    }, READ_OUT_MS);
-
-    function copy(): void {
-      const { live, connection } = store.getState();
-      if (live.meters !== copied?.meters) {
-        values.showMeters(live.meters, connection.isRunning && copied !== undefined);
-      }
-      if (live.rotors !== copied?.rotors) {
-        values.showRotors(live.rotors);
-        writeSpeeds();
-      }
-      copied = live;
-    }
-
-    copy();
-    const unsubscribe = store.subscribe(copy);
+    if (isVisible) values.resetTo(store.getState().live);
+    if (!isVisible || !isRunning) return undefined;
+    // The store notifies in batches, which would skip reports and the clips in them.
+    const unsubscribeMeters = engine.on('meters', values.showMeters);
+    const unsubscribeRotors = engine.on('rotors', ({ rotors }) => values.showRotors(rotors));
     return () => {
-      unsubscribe();
-      writeSpeeds.cancel();
+      unsubscribeMeters();
+      unsubscribeRotors();
     };
-  }, [isShown, store, values]);
+  }, [engine, isRunning, isVisible, store, values]);
 
-  return { values, speedTexts };
+  return values;
 }

@@ -5,6 +5,9 @@ export type Band = (typeof BANDS)[number];
 export type BandField = keyof typeof BAND_ROWS;
 export type PerBand<Item> = readonly [Item, Item, Item, Item];
 
+const BAND_INDEXES = { 1: 0, 2: 1, 3: 2, 4: 3 } as const;
+export const getBandItem = <Item>(items: PerBand<Item>, band: Band) => items[BAND_INDEXES[band]];
+
 type GlobalRows = typeof GLOBAL_ROWS;
 export type ParameterId = keyof GlobalRows | `band${Band}.${BandField}`;
 export type ParameterValues = Record<ParameterId, number>;

@@ -16,6 +16,7 @@ import { playbackSlice } from '../playback/playbackSlice';
 import { presetsSlice } from '../presets/presetsSlice';
 import type { Services } from '../Services';
 import { settingsSlice } from '../settings/settingsSlice';
+import { RENDER_BATCH_MS } from './batchRender';
 
 const reducer = combineSlices(
   audioExportSlice,
@@ -40,6 +41,7 @@ export function createStore(services: Services) {
         immutableCheck: false,
         serializableCheck: false,
       }).prepend(createListenerMiddleware().middleware),
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'timer', timeout: RENDER_BATCH_MS } }),
   });
 }
 

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { renderHints } from '../../../components/renderHints';
 import { space } from '../../../components/theme';
 import type { Band, BandField } from '../../../services/patch/parameters';
 import { useAppSelector } from '../../../services/store/hooks';
@@ -13,7 +14,7 @@ export function BandKnobs({ band }: { band: Band }) {
       <ParameterKnob key={`${band}${field}`} id={`band${band}.${field}`} size={bandKnobSize} />
     ));
   return (
-    <View style={styles.knobs}>
+    <View style={[styles.knobs, renderHints.cachedLayer]}>
       <View style={styles.row}>
         {knobs('sizePct', 'modPct')}
         {isSynced ? knobs('slowNote', 'fastNote') : knobs('slowHz', 'fastHz')}

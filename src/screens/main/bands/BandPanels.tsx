@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Panel } from '../../../components/Panel';
 import { PanelText } from '../../../components/PanelText';
+import { Readout } from '../../../components/Readout';
+import { renderHints } from '../../../components/renderHints';
 import { bandColors, space } from '../../../components/theme';
 import { BANDS, type Band } from '../../../services/patch/parameters';
 import { BandRotor } from '../../shared/BandRotor';
@@ -29,7 +31,7 @@ function BandPanel({ band }: { band: Band }) {
   const { t } = useTranslation();
   const { rotorSize } = useMainLayout();
   return (
-    <Panel style={styles.panel}>
+    <Panel style={[styles.panel, renderHints.cachedLayer]}>
       <View style={styles.head}>
         <View style={[styles.words, { height: rotorSize }]}>
           <View>
@@ -38,12 +40,12 @@ function BandPanel({ band }: { band: Band }) {
             </PanelText>
             <BandRange band={band} />
           </View>
-          <PanelText variant="display" testID={`band${band}-speed`} style={styles.speed}>
+          <Readout variant="display" testID={`band${band}-speed`} style={styles.speed}>
             <RotorSpeed band={band} />
             <PanelText variant="value" tone="quiet">
               {'\u2002Hz'}
             </PanelText>
-          </PanelText>
+          </Readout>
         </View>
         <View>
           <BandRotor band={band} size={rotorSize} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { PanelText } from '../../../components/PanelText';
+import { Readout } from '../../../components/Readout';
 import { CROSSOVER_IDS, limitCrossovers } from '../../../services/patch/crossovers';
 import { roundAsShown } from '../../../services/patch/formatValue';
 import type { Band } from '../../../services/patch/parameters';
@@ -31,8 +31,8 @@ export function BandRange({ band }: { band: Band }) {
   }
 
   return (
-    <PanelText variant="value" tone="quiet">
+    <Readout variant="value" tone="quiet">
       {describe()}
-    </PanelText>
+    </Readout>
   );
 }

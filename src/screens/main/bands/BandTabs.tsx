@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Panel } from '../../../components/Panel';
-import { PanelText } from '../../../components/PanelText';
+import { Readout } from '../../../components/Readout';
+import { renderHints } from '../../../components/renderHints';
 import { bandColors, colors, radius, space } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { BANDS, type Band } from '../../../services/patch/parameters';
@@ -18,7 +19,7 @@ export function BandTabs() {
   const { isSideways } = useMainLayout();
   const [chosen, choose] = useState<Band>(1);
   return (
-    <Panel style={[styles.panel, isSideways && styles.sideways]}>
+    <Panel style={[styles.panel, renderHints.cachedLayer, isSideways && styles.sideways]}>
       <View role="tablist" aria-label={t('main.bands')} style={[styles.tabs, isSideways && styles.half]}>
         {BANDS.map((band) => (
           <BandTab key={band} band={band} isChosen={band === chosen} onPress={() => choose(band)} />
@@ -49,11 +50,11 @@ function BandTab({ band, isChosen, onPress }: { band: Band; isChosen: boolean; o
       style={[styles.tab, isChosen && { borderColor: color, backgroundColor: colors.raised }]}
     >
       <BandRotor band={band} size={rotorSize} />
-      <PanelText variant="value" testID={`band${band}-speed`} style={[styles.speed, { color }]}>
+      <Readout variant="value" testID={`band${band}-speed`} style={[styles.speed, { color }]}>
         {`${band}\u2009·\u2009`}
         <RotorSpeed band={band} />
         {'\u2009Hz'}
-      </PanelText>
+      </Readout>
       {isSoloed && (
         <View style={styles.solo}>
           <SoloBadge band={band} />

@@ -1,7 +1,7 @@
 // Runs on the audio thread, as the AudioWorklet's module.
 import { decodeValue, decodeValues, encodeValues } from '../../patch/storedValues';
-import { METER_FLOOR_DB, REPORTS_PER_SECOND } from '../protocol';
-import { PARAMETER_LIST, type PerBand } from '../../patch/parameters';
+import { REPORTS_PER_SECOND } from '../protocol';
+import { PARAMETER_LIST } from '../../patch/parameters';
 import { WasmEngine } from '../wasm/WasmEngine';
 import {
   PROCESSOR_NAME,
@@ -15,14 +15,8 @@ declare const sampleRate: number;
 declare const AudioWorkletProcessor: new () => { readonly port: MessagePort };
 declare function registerProcessor(name: string, processor: typeof EngineProcessor): void;
 
-const toDb = (peak: number) => Math.max(METER_FLOOR_DB, 20 * Math.log10(peak));
-
 /** The engine holds 32-bit floats, in which 0.8 is 0.800000012. */
-const asTyped = (value: number) => Number(value.toPrecision(7));
-
-function mapBands<From, To>(bands: PerBand<From>, convert: (item: From) => To): PerBand<To> {
-  return [convert(bands[0]), convert(bands[1]), convert(bands[2]), convert(bands[3])];
-}
+const roundFloat32 = (value: number) => Number(value.toPrecision(7));
 
 class EngineProcessor extends AudioWorkletProcessor {
   private readonly engine: WasmEngine;
@@ -46,7 +40,7 @@ class EngineProcessor extends AudioWorkletProcessor {
     this.framesToReport -= left.length;
     if (this.framesToReport <= 0) {
       this.framesToReport += sampleRate / REPORTS_PER_SECOND;
-      if (this.isReporting) this.report();
+      if (this.isReporting) this.emit({ type: 'readings', ...this.engine.takeReadings() });
     }
     return true;
   }
@@ -65,7 +59,7 @@ class EngineProcessor extends AudioWorkletProcessor {
         break;
       case 'getState': {
         const values = Object.fromEntries(
-          PARAMETER_LIST.map(({ id }) => [id, asTyped(engine.parameter(id))]),
+          PARAMETER_LIST.map(({ id }) => [id, roundFloat32(engine.parameter(id))]),
         );
         this.emit({ type: 'state', values: encodeValues(values) });
         break;
@@ -103,20 +97,6 @@ class EngineProcessor extends AudioWorkletProcessor {
       this.engine.setParameter(outcome.id, outcome.value);
       this.emit({ type: 'paramsChanged', values: encodeValues({ [outcome.id]: outcome.value }) });
     }
-  }
-
-  private report(): void {
-    const { inputPeak, outputPeak, bandPeaks, rotors } = this.engine.takeReadings();
-    this.emit({
-      type: 'meters',
-      inputDb: toDb(inputPeak),
-      outputDb: toDb(outputPeak),
-      bandsDb: mapBands(bandPeaks, toDb),
-    });
-    this.emit({
-      type: 'rotors',
-      rotors: mapBands(rotors, ({ currentHz, phaseRad }) => ({ currentHz, phaseRad })),
-    });
   }
 
   private emit(event: ProcessorEvent): void {

@@ -6,6 +6,7 @@ import {
   type ProcessorEvent,
   type ProcessorOptions,
 } from './processorMessages';
+import { toReportEvents } from './toReportEvents';
 
 const WASM_URL = new URL('../../../../assets/engine/gyrefold.wasm', import.meta.url);
 
@@ -46,6 +47,7 @@ export async function loadEffect(context: AudioContext, emit: (event: EngineEven
     node.port.onmessage = ({ data }: MessageEvent<ProcessorEvent>) => {
       if (data.type === 'prepared') resolve({ node, latencyS: data.latencyS, post, flushCommands });
       else if (data.type === 'flushed') pendingFlushes.shift()?.();
+      else if (data.type === 'readings') toReportEvents(data).forEach(emit);
       else emit(data);
     };
   });

@@ -1,4 +1,5 @@
 import type { EngineCommand, EngineEventOf } from '../protocol';
+import type { Readings } from '../wasm/WasmEngine';
 
 export const PROCESSOR_NAME = 'gyrefold';
 
@@ -17,6 +18,7 @@ export type ProcessorCommand =
   | { type: 'flush' };
 
 export type ProcessorEvent =
-  | EngineEventOf<'meters' | 'rotors' | 'state' | 'paramsChanged' | 'midiLearned' | 'programChange'>
+  | EngineEventOf<'state' | 'paramsChanged' | 'midiLearned' | 'programChange'>
+  | ({ type: 'readings' } & Readings)
   | { type: 'prepared'; latencyS: number }
   | { type: 'flushed' };
