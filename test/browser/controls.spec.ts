@@ -1,4 +1,5 @@
 // Knobs, crossover handles and Numeric Entry, with a mouse, a keyboard and touch.
+import { bandColors } from '../../src/components/theme';
 import { expect, test } from '../support/browserTest';
 import {
   dragSlider,
@@ -16,6 +17,23 @@ test('a crossover handle stops a third of an octave below its neighbour', async 
   await expect.poll(() => readSlider(page, 'Crossover 1')).toBeGreaterThan(790);
   expect(await readSlider(page, 'Crossover 1')).toBeLessThanOrEqual(1000 / Math.cbrt(2));
   await expectSlider(page, 'Crossover 2', 1000);
+});
+
+test('the two curves of a dragged crossover still cross under its handle', async ({ page }) => {
+  await dragSlider(page, 'Crossover 1', { rightPx: -150 });
+  const { x: handleX } = await getSliderCentre(page, 'Crossover 1');
+  // Runs in the page.
+  function readGain(curve, pageX) {
+    const plot = curve.ownerSVGElement.getBoundingClientRect();
+    const points = Array.from({ length: curve.getTotalLength() }, (_, length) =>
+      curve.getPointAtLength(length),
+    );
+    return 1 - points.find(({ x }) => plot.x + x >= pageX).y / plot.height;
+  }
+  for (const band of [1, 2]) {
+    const curve = page.locator(`path[stroke="${bandColors[band]}"]`).first();
+    expect(await curve.evaluate(readGain, handleX)).toBeCloseTo(0.5, 1);
+  }
 });
 
 test('long-pressing Drive and typing 99 sets 36 dB', async ({ page }) => {

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { pass, pressControl, renderApp } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 
 async function openMidiScreen(overrides?) {
   const app = await renderApp(overrides);
@@ -16,7 +16,7 @@ test('options and mappings reach the engine, and are still there after a restart
   await pressControl('button', 'Remove mapping: Speed Mode');
   await pressControl('button', 'Learn: Brake pedal');
   act(() => engine.emit({ type: 'midiLearned', controller: 67 }));
-  await pass(1000);
+  await advanceTime(1000);
 
   const settings = {
     enabled: true,

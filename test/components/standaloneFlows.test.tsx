@@ -2,7 +2,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Knob } from '../../src/components/Knob';
 import { createStandInServices } from '../support/createStandInServices';
-import { pass, pressControl, renderApp } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 
 // Counts renders of the real component.
 jest.mock('../../src/components/Knob', () => ({
@@ -14,13 +14,13 @@ const getKnob = (name) => screen.getByLabelText(name);
 
 async function adjustKnob(knob, actionName) {
   fireEvent(knob, 'accessibilityAction', { nativeEvent: { actionName } });
-  await pass();
+  await advanceTime();
 }
 
 async function submitText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   fireEvent(screen.getByLabelText(label), 'submitEditing');
-  await pass(1000);
+  await advanceTime(1000);
 }
 
 async function typeValue(knobName, text) {
@@ -78,7 +78,7 @@ describe('Main', () => {
     await renderApp();
     await pressButton('Play');
     Knob.mockClear();
-    await pass(1000);
+    await advanceTime(1000);
     expect(screen.getByTestId('band1-speed')).toHaveTextContent(/0\.80/);
     expect(Knob).not.toHaveBeenCalled();
   });
@@ -160,7 +160,7 @@ describe('Audio Source', () => {
     const { engine } = await renderApp();
     await pressButton('Play');
     act(() => engine.emit({ type }));
-    await pass(10_000);
+    await advanceTime(10_000);
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(getCommands(engine, 'start')).toHaveLength(1);
     await pressButton('Resume');
@@ -172,9 +172,9 @@ test('a search of the manual for "crossover" opens the Crossovers chapter', asyn
   await renderApp();
   await pressButton('Help');
   fireEvent.changeText(screen.getByRole('searchbox'), 'crossover');
-  await pass(1000);
+  await advanceTime(1000);
   fireEvent.press(screen.getAllByText('Crossovers')[0]);
-  await pass(1000);
+  await advanceTime(1000);
   expect(screen.getByLabelText('Crossovers')).toHaveTextContent(/third of an octave/);
 });
 

@@ -3,17 +3,17 @@ import { App } from '../../src/App';
 import { createStandInServices } from './createStandInServices';
 
 /** Lets timers and promises run for a while. */
-export const pass = (milliseconds = 0) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+export const advanceTime = (milliseconds = 0) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
 /** Presses a control, and waits for any screen transition to end. */
 export async function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
-  await pass(1000);
+  await advanceTime(1000);
 }
 
 export async function renderApp(overrides = {}) {
   const services = createStandInServices(overrides);
   const view = render(<App services={services} />);
-  await pass();
+  await advanceTime();
   return { ...services, unmount: view.unmount };
 }
