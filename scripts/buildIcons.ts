@@ -3,6 +3,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import range from 'lodash-es/range';
 import sharp from 'sharp';
+import { pointAt } from '../src/components/arcPath';
 import { bandColors, colors } from '../src/components/theme';
 import { REPOSITORY } from './tools';
 
@@ -25,11 +26,6 @@ const ANDROID_ADAPTIVE = 194;
 const MARK_ONLY = 100;
 
 const IOS_IMAGES = 'ios/Gyrefold/Images.xcassets';
-
-function pointAt(radius: number, angleDeg: number): string {
-  const angleRad = (angleDeg * Math.PI) / 180;
-  return `${(radius * Math.sin(angleRad)).toFixed(2)} ${(-radius * Math.cos(angleRad)).toFixed(2)}`;
-}
 
 /** A round head, and a trail that thins to nothing behind it. */
 function trailPath({ radius, phaseDeg, trailDeg }: (typeof ROTORS)[number]): string {

@@ -143,7 +143,7 @@ test('a name cannot steer where its file goes', async () => {
   const app = await openWindow({ userFiles: createFileDialogs() });
   await app.dispatch(exportPreset(await app.save('../A\\B: "C"?')));
   const { name, text } = await app.userFiles.openText();
-  expect(name).toBe('Gyrefold .._A_B_ _C__.json');
+  expect(name).toBe('Gyrefold A B C.json');
   expect(JSON.parse(text).presets[0].name).toBe('../A\\B: "C"?');
 });
 

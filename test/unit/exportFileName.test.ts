@@ -5,6 +5,7 @@ test.each([
   ['Organ loop', 'Organ loop (Gyrefold).wav'],
   ['Take 1.2.MP3', 'Take 1.2 (Gyrefold).wav'],
   ['../a/b: "c".flac', 'a b c (Gyrefold).wav'],
+  ['a\u202Egpj.flac', 'a gpj (Gyrefold).wav'],
   ['.wav', '(Gyrefold).wav'],
 ])('"%s" is exported as "%s"', (source, expected) => {
   expect(exportFileName(source)).toBe(expected);

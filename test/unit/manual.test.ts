@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { foldForSearch } from '../../src/services/language/foldForSearch';
 import { LANGUAGES } from '../../src/services/language/languages';
-import { markMatches, termsOf } from '../../src/services/manual/markMatches';
+import { splitSearchTerms } from '../../src/services/language/foldForSearch';
+import { markMatches } from '../../src/services/manual/markMatches';
 import { readManual } from '../../src/services/manual/readManual';
 import { renderChapter } from '../../src/services/manual/renderChapter';
 import { excerptOf, searchManual } from '../../src/services/manual/searchManual';
@@ -34,7 +35,7 @@ test("a chapter's own title ranks first", () => {
 
 test('matches ignore case and accents, and keep the original letters', () => {
   expect(
-    matchesIn(markMatches('Größe und Vélocité, l’écho', termsOf("GROSSE velocite l'e\u0301cho"))),
+    matchesIn(markMatches('Größe und Vélocité, l’écho', splitSearchTerms("GROSSE velocite l'e\u0301cho"))),
   ).toEqual(['Größe', 'Vélocité', 'l’écho']);
 });
 

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import type { DeviceReport } from '../../services/engine/protocol';
 import { devicesChosen } from '../../services/playback/playbackSlice';
 import { useAppDispatch, useAppSelector } from '../../services/store/hooks';
+import { useParameterText } from '../shared/useParameterText';
 
 export function DeviceSection() {
   const { t } = useTranslation();
@@ -19,11 +20,10 @@ export function DeviceSection() {
         <>
           <DeviceRow side="input" report={report} />
           <DeviceRow side="output" report={report} />
-          {report.bufferFrameChoices.length > 0 && <BufferRow report={report} />}
-          <View style={rowStyle}>
-            <RowLabel label={t('source.sampleRate')} note={`${report.sampleRateHz / 1000} kHz`} />
-            <RowLabel label={t('source.latency')} note={`${Math.round(report.latencyMs)} ms`} />
-          </View>
+          {report.bufferFrames !== null && report.bufferFrameChoices.length > 0 && (
+            <BufferRow report={report} />
+          )}
+          <TimingRow report={report} />
         </>
       )}
     </Section>
@@ -63,6 +63,7 @@ function DeviceRow({ side, report }: { side: 'input' | 'output'; report: DeviceR
 
 function BufferRow({ report }: { report: DeviceReport }) {
   const { t } = useTranslation();
+  const { typeset } = useParameterText();
   const dispatch = useAppDispatch();
   return (
     <SelectRow
@@ -71,9 +72,22 @@ function BufferRow({ report }: { report: DeviceReport }) {
       options={report.bufferFrameChoices.map((frames) => ({
         value: frames,
         label: t('source.bufferFrames', { frames }),
-        note: `${((1000 * frames) / report.sampleRateHz).toFixed(1)} ms`,
+        note: typeset(`${((1000 * frames) / report.sampleRateHz).toFixed(1)} ms`),
       }))}
       onChange={(bufferFrames) => dispatch(devicesChosen({ bufferFrames }))}
     />
+  );
+}
+
+/** A native shell knows neither figure until it has opened its device. */
+function TimingRow({ report: { sampleRateHz, latencyMs } }: { report: DeviceReport }) {
+  const { t } = useTranslation();
+  const { typeset } = useParameterText();
+  const formatNote = (text: string) => (sampleRateHz > 0 ? typeset(text) : t('source.knownAfterPlay'));
+  return (
+    <View style={rowStyle}>
+      <RowLabel label={t('source.sampleRate')} note={formatNote(`${sampleRateHz / 1000} kHz`)} />
+      <RowLabel label={t('source.latency')} note={formatNote(`${Math.round(latencyMs)} ms`)} />
+    </View>
   );
 }

@@ -4,6 +4,7 @@ import { exportClosed } from '../../services/audioExport/audioExportSlice';
 import { playPressed, problemDismissed, type PlaybackProblem } from '../../services/playback/playbackSlice';
 import { useServices } from '../../services/Services';
 import { useAppDispatch, useAppSelector } from '../../services/store/hooks';
+import { useParameterText } from '../shared/useParameterText';
 
 const FILE_PROBLEMS: readonly PlaybackProblem[] = ['unplayable', 'tooLarge', 'tooLong'];
 
@@ -44,6 +45,7 @@ function ProblemBanner() {
 
 function ExportBanner() {
   const { t } = useTranslation();
+  const { typeset } = useParameterText();
   const dispatch = useAppDispatch();
   const job = useAppSelector(({ audioExport }) => (audioExport.status === 'rendering' ? null : audioExport));
   const close = () => dispatch(exportClosed());
@@ -53,7 +55,7 @@ function ExportBanner() {
   const { fileName, reducedByDb } = job;
   const message =
     reducedByDb > 0
-      ? t('source.export.savedQuieter', { fileName, amount: `${reducedByDb.toFixed(1)} dB` })
+      ? t('source.export.savedQuieter', { fileName, amount: typeset(`${reducedByDb.toFixed(1)} dB`) })
       : t('source.export.saved', { fileName });
   return <Banner tone="info" message={message} onDismiss={close} />;
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { foldForSearch } from '../../services/language/foldForSearch';
+import { foldForSearch, splitSearchTerms } from '../../services/language/foldForSearch';
 import { FACTORY_GROUPS, FACTORY_PRESETS } from '../../services/presets/factoryPresets';
 import type { PresetSummary } from '../../services/presets/preset';
 import { useAppSelector } from '../../services/store/hooks';
@@ -25,14 +25,14 @@ export function usePresetRows(query: string): Row[] {
   const { t } = useTranslation();
   const saved = useAppSelector((state) => state.presets.listing?.presets);
   return useMemo(() => {
-    const words = foldForSearch(query).split(/\s+/).filter(Boolean);
-    const matches = (text: string) => words.every((word) => foldForSearch(text).includes(word));
+    const terms = splitSearchTerms(query);
+    const matches = (text: string) => terms.every((term) => foldForSearch(text).includes(term));
 
     const found = saved?.filter(({ name }) => matches(name)) ?? [];
     const note = found.length > 0 ? String(found.length) : '';
     const yours: Row = { kind: 'heading', title: t('presets.yours'), note };
     const userRows: Row[] =
-      saved?.length === 0 && words.length === 0
+      saved?.length === 0 && terms.length === 0
         ? [yours, { kind: 'message', message: t('presets.empty') }]
         : section(yours, found);
 

@@ -1,5 +1,4 @@
 import memoize from 'lodash-es/memoize';
-import uniq from 'lodash-es/uniq';
 import { foldForSearch } from '../language/foldForSearch';
 
 export interface TextRun {
@@ -8,11 +7,6 @@ export interface TextRun {
 }
 
 const foldCharacter = memoize(foldForSearch);
-
-/** The folded words of a query. They are compared as plain text, never as a pattern. */
-export function termsOf(query: string): string[] {
-  return uniq(foldForSearch(query).split(/\s+/).filter(Boolean));
-}
 
 /** Splits text into the runs that match a term and those between. */
 export function markMatches(text: string, terms: readonly string[]): TextRun[] {

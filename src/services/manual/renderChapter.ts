@@ -1,6 +1,7 @@
 import escape from 'lodash-es/escape';
 import { Marked } from 'marked';
-import { markMatches, termsOf } from './markMatches';
+import { splitSearchTerms } from '../language/foldForSearch';
+import { markMatches } from './markMatches';
 import type { Chapter } from './readManual';
 
 export const MATCH_ANCHOR_ID = 'match';
@@ -16,7 +17,7 @@ function renderFlow(source: string): string {
 
 /** The chapter as HTML with the query's words marked. The first mark of one section gets the anchor. */
 export function renderChapter(chapter: Chapter, query = '', anchoredSectionIndex?: number): string {
-  const terms = termsOf(query);
+  const terms = splitSearchTerms(query);
   const marked = new Marked({
     renderer: {
       code: ({ lang, text }) => lang === 'flow' && renderFlow(text),

@@ -1,9 +1,9 @@
 import memoize from 'lodash-es/memoize';
 import orderBy from 'lodash-es/orderBy';
 import truncate from 'lodash-es/truncate';
-import { foldForSearch } from '../language/foldForSearch';
+import { foldForSearch, splitSearchTerms } from '../language/foldForSearch';
 import { CHAPTER_IDS, type ChapterId } from './chapterIds';
-import { markMatches, termsOf, type TextRun } from './markMatches';
+import { markMatches, type TextRun } from './markMatches';
 import type { Manual, ManualSection } from './readManual';
 
 export interface SearchHit {
@@ -19,7 +19,7 @@ const foldManualText = memoize(foldForSearch);
 
 /** The sections that hold every word of the query: titles first, then headings, then whole phrases. */
 export function searchManual(manual: Manual, query: string): SearchHit[] {
-  const terms = termsOf(query);
+  const terms = splitSearchTerms(query);
   if (terms.length === 0) return [];
   const holdsAll = (...texts: string[]) =>
     terms.every((term) => texts.some((text) => foldManualText(text).includes(term)));
@@ -41,7 +41,7 @@ export function searchManual(manual: Manual, query: string): SearchHit[] {
 
 /** A line or two of the text, starting shortly before its first match. */
 export function excerptOf(text: string, query: string): TextRun[] {
-  const terms = termsOf(query);
+  const terms = splitSearchTerms(query);
   const [firstRun, secondRun] = markMatches(text, terms);
   const lead = firstRun && secondRun?.isMatch ? firstRun.text : '';
   const skipped = lead.split(' ').slice(0, -WORDS_BEFORE_MATCH).join(' ');

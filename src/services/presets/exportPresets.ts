@@ -2,28 +2,22 @@ import chunk from 'lodash-es/chunk';
 import sortBy from 'lodash-es/sortBy';
 import { noticeShown } from '../notices/noticesSlice';
 import type { PresetLabel } from '../patch/patchSlice';
+import { sanitiseFileStem } from '../platform/sanitiseFileStem';
 import { fetchPreset } from './loadPreset';
 import type { Preset } from './preset';
 import { PRESETS_PER_FILE, stringifyPresetFile } from './presetFile';
 import { forEachRecord, readIds } from './presetRecords';
 import { orReport, type PresetTask } from './presetTasks';
 
-const NOT_IN_FILE_NAMES = /[<>:"/\\|?*\p{Cc}\p{Cf}]/gu;
-/** File systems allow 255 bytes, and a code point takes up to four. */
-const MAX_TITLE_CODE_POINTS = 56;
-
-// The prefix also keeps a title such as ".hidden" or "CON" from meaning something to the system.
-function fileNameFor(title: string): string {
-  const safeTitle = Array.from(title.replace(NOT_IN_FILE_NAMES, '_')).slice(0, MAX_TITLE_CODE_POINTS);
-  return `Gyrefold ${safeTitle.join('')}.json`;
-}
+// The prefix also keeps a title such as "CON" from naming a device on Windows.
+const createFileName = (title: string) => `Gyrefold ${sanitiseFileStem(title)}.json`;
 
 const saveFiles =
   (title: string, presets: readonly Preset[]): PresetTask =>
   async (dispatch, _getState, { userFiles }) => {
     const parts = chunk(presets, PRESETS_PER_FILE);
     for (const [index, part] of parts.entries()) {
-      const fileName = fileNameFor(parts.length > 1 ? `${title} ${index + 1}` : title);
+      const fileName = createFileName(parts.length > 1 ? `${title} ${index + 1}` : title);
       if (!(await userFiles.saveText(fileName, stringifyPresetFile(part)))) return false;
     }
     const values = { count: presets.length, name: presets[0]?.name ?? '' };

@@ -3,6 +3,7 @@ import { Knob } from '../../src/components/Knob';
 import { RENDER_BATCH_MS } from '../../src/services/store/batchRender';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 
+// Counts renders of the real component.
 jest.mock('../../src/components/Knob', () => ({
   Knob: jest.fn(jest.requireActual('../../src/components/Knob').Knob),
 }));
