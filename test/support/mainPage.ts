@@ -23,8 +23,8 @@ export async function getSliderCentre(page, name) {
 
 export async function dragSlider(page, name, { rightPx = 0, upPx = 0 }) {
   const { x, y } = await getSliderCentre(page, name);
-  await page.mouse.down();
-  await page.mouse.move(x + rightPx, y - upPx, { steps: 8 });
+  // Sent together, so that a loaded machine cannot turn the press into a long press.
+  await Promise.all([page.mouse.down(), page.mouse.move(x + rightPx, y - upPx, { steps: 8 })]);
   await page.mouse.up();
 }
 
