@@ -4,7 +4,7 @@ import sortBy from 'lodash-es/sortBy';
 import uniqBy from 'lodash-es/uniqBy';
 import { REPOSITORY } from '../tools';
 import { findShippedPackages, type Manifest } from './findShippedPackages';
-import { NATIVE_LIBRARIES } from './nativeLibraries';
+import { OTHER_LIBRARIES } from './otherLibraries';
 
 interface Library {
   name: string;
@@ -58,7 +58,7 @@ const wordsOf = (text: string) => text.replace(/\W+/g, '');
 export function collectLicences() {
   const all: Library[] = [
     { name: 'Barlow', licence: 'OFL-1.1', ...readLicenceFile(join(REPOSITORY, 'assets/fonts/OFL.txt')) },
-    ...NATIVE_LIBRARIES.map(([name, licence, notice]) => ({
+    ...OTHER_LIBRARIES.map(([name, licence, notice]) => ({
       name,
       licence,
       notice,

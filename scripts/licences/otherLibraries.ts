@@ -1,8 +1,8 @@
 const META = 'Copyright (c) Meta Platforms, Inc. and affiliates.';
 const ANDROID = 'Copyright (c) The Android Open Source Project';
 
-/** What ships without coming from npm. A licence with a file in `texts/` is shown in full under the notice. */
-export const NATIVE_LIBRARIES: readonly [name: string, licence: string, notice: string][] = [
+/** What ships besides the npm dependencies. A licence with a file in `texts/` is shown in full under the notice. */
+export const OTHER_LIBRARIES: readonly [name: string, licence: string, notice: string][] = [
   // The engine, the plugin and the desktop app.
   [
     'JUCE',
@@ -25,10 +25,18 @@ export const NATIVE_LIBRARIES: readonly [name: string, licence: string, notice: 
   ['SheenBidi', 'Apache-2.0', 'Copyright (c) Muhammad Tayyab Akram'],
   ['JSON for Modern C++', 'MIT', 'Copyright (c) 2013-2022 Niels Lohmann'],
   [
-    'WebKitGTK, GTK and FFmpeg',
+    'WebKitGTK and GTK',
     'LGPL-2.1',
     "On Linux, Gyrefold links to the system's own copies, under the GNU Lesser General Public License 2.1 (gnu.org/licenses).",
   ],
+  [
+    'FFmpeg',
+    'LGPL-2.1 or GPL-2.0',
+    "The Linux desktop app links to the system's own copy. FFmpeg is under the GNU Lesser General Public License 2.1 or later, and some builds, Debian's among them, are under the GNU General Public License 2 or later (gnu.org/licenses).",
+  ],
+
+  // What the build tools add to the browser app.
+  ['Workbox', 'MIT', 'Copyright 2018 Google LLC'],
   ['wasi-libc and musl', 'MIT', 'Copyright (c) wasi-libc contributors, Rich Felker and other contributors'],
   ['LLVM libc++', 'Apache-2.0', 'Part of the LLVM Project, under this licence with the LLVM Exceptions.'],
 
