@@ -28,11 +28,11 @@ export function Knob({ control, label, size, color, style }: Props) {
   const position = useSharedValue(positionOf(control.row, control.value));
   return (
     <Slider control={control} position={position} style={[styles.knob, renderHints.block, style]}>
-      <PanelText variant="label" tone="quiet" style={[styles.line, renderHints.block]}>
+      <PanelText variant="label" tone="quiet" style={[styles.label, renderHints.block]}>
         {label}
       </PanelText>
       <KnobDial size={size} color={color} position={position} origin={arcOrigin(control.row)} />
-      <Readout variant="value" style={[styles.line, styles.value]}>
+      <Readout variant="value" style={styles.value}>
         {control.valueText}
       </Readout>
     </Slider>
@@ -41,7 +41,7 @@ export function Knob({ control, label, size, color, style }: Props) {
 
 const styles = StyleSheet.create({
   knob: { alignItems: 'center' },
-  line: { alignSelf: 'stretch', lineHeight: 16, textAlign: 'center' },
+  label: { alignSelf: 'stretch', lineHeight: 16, textAlign: 'center' },
   // The dial is open at the bottom, which leaves the value room to move up.
-  value: { marginTop: -2 },
+  value: { marginTop: -2, textAlign: 'center' },
 });

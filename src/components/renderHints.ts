@@ -2,18 +2,20 @@
 import { Platform, StyleSheet } from 'react-native';
 
 /** React Native's style types lack these CSS values. */
-const onWeb = (css: object) => (Platform.OS === 'web' ? css : {});
+const selectOnWeb = (css: object) => (Platform.OS === 'web' ? css : {});
 
 export const renderHints = StyleSheet.create({
   /** A change inside a flex item lays out every ancestor again. A block's Svg or fixed-size child does not. */
-  block: onWeb({ display: 'block', position: 'static' }),
-  centredBlock: onWeb({ display: 'block', marginHorizontal: 'auto' }),
-  /** For a text in a `block`: its content cannot change its size. */
-  fixedLine: onWeb({ display: 'block', height: '1lh', contain: 'size layout' }),
+  block: selectOnWeb({ display: 'block', position: 'static' }),
+  centredBlock: selectOnWeb({ display: 'block', marginHorizontal: 'auto' }),
   /** Each clip adds a paint chunk, and Chromium processes all chunks in every frame. */
-  unclipped: onWeb({ overflow: 'visible' }),
+  unclipped: selectOnWeb({ overflow: 'visible' }),
   /** A compositor layer that is transformed without a repaint. */
-  movingLayer: onWeb({ willChange: 'transform' }),
+  movingLayer: selectOnWeb({ willChange: 'transform' }),
   /** A compositor layer that is reused while its neighbours repaint. Unlike the above, it stays sharp when zoomed. */
-  cachedLayer: onWeb({ willChange: 'opacity' }),
+  cachedLayer: selectOnWeb({ willChange: 'opacity' }),
 });
+
+/** For a text in a `block`: its content cannot change its size. */
+export const createFixedHeightHint = (height: number) =>
+  selectOnWeb({ display: 'block', height, contain: 'size layout' });

@@ -40,7 +40,7 @@ function BandPanel({ band }: { band: Band }) {
             </PanelText>
             <BandRange band={band} />
           </View>
-          <Readout variant="display" testID={`band${band}-speed`} style={styles.speed}>
+          <Readout variant="display" testID={`band${band}-speed`} lineHeight={40}>
             <RotorSpeed band={band} />
             <PanelText variant="value" tone="quiet">
               {'\u2002Hz'}
@@ -68,6 +68,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
   },
   words: { flex: 1, justifyContent: 'space-evenly', maxHeight: 160 },
-  speed: { lineHeight: 40 },
   solo: { position: 'absolute', bottom: -space.l, alignSelf: 'center' },
 });

@@ -50,7 +50,7 @@ function BandTab({ band, isChosen, onPress }: { band: Band; isChosen: boolean; o
       style={[styles.tab, isChosen && { borderColor: color, backgroundColor: colors.raised }]}
     >
       <BandRotor band={band} size={rotorSize} />
-      <Readout variant="value" testID={`band${band}-speed`} style={[styles.speed, { color }]}>
+      <Readout variant="value" testID={`band${band}-speed`} lineHeight={18} style={[styles.speed, { color }]}>
         {`${band}\u2009·\u2009`}
         <RotorSpeed band={band} />
         {'\u2009Hz'}
@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: radius.control,
   },
-  speed: { alignSelf: 'stretch', lineHeight: 18, textAlign: 'center' },
+  speed: { textAlign: 'center' },
   solo: { position: 'absolute', bottom: space.xl },
 });
