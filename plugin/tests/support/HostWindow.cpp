@@ -35,6 +35,15 @@ juce::Rectangle<int> findMatchingBounds(juce::Rectangle<int> searchArea, Predica
   return bounds;
 }
 
+/// Runs `work` as the last message in the queue. JUCE handles no X11 event until the queue is empty, so a
+/// message posted from another message has nothing from X11 behind it.
+void runAfterPendingMessages(const std::function<void()>& work) {
+  const auto task = std::make_shared<std::packaged_task<void()>>(work);
+  auto completion = task->get_future();
+  runOnMessageThread([&] { juce::MessageManager::callAsync([task] { (*task)(); }); });
+  completion.get();
+}
+
 /// Returns once the message loop has run every callback of its current poll.
 void waitForNextPoll() {
   const int readableDescriptor = eventfd(1, EFD_CLOEXEC);
@@ -67,7 +76,8 @@ HostWindow::HostWindow(HostedPlugin& plugin) {
 }
 
 HostWindow::~HostWindow() {
-  runOnMessageThread([this] {
+  // XEmbedComponent posts a callback for each resize event, and does not cancel it when it is deleted.
+  runAfterPendingMessages([this] {
     editor_.reset();
     frame_.reset();
   });
