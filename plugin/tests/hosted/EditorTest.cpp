@@ -141,14 +141,16 @@ TEST_F(EditorWindow, KeepsSpaceWhileTheUserTypes) {
   EXPECT_EQ(window->getSpacePressCount(), 0);
 }
 
-TEST_F(EditorWindow, LayoutFollowsTheHostWindowSize) {
-  const int topInWideLayout = window->findFirstBandBounds().getY();
+TEST_F(EditorWindow, LayoutShrinksWithTheHostWindow) {
   window->setSize({460, 800});
-  // The narrow layout has a shorter top bar and global strip, so the crossover display moves up.
-  EXPECT_TRUE(waitUntil([&] {
-    const auto bounds = window->findFirstBandBounds();
-    return !bounds.isEmpty() && bounds.getY() < topInWideLayout;
-  }));
+  // If the page kept its wide layout, band 4 would be outside the window.
+  EXPECT_TRUE(waitUntil([&] { return !window->findColourBounds(kLastBandColour).isEmpty(); }));
+}
+
+TEST_F(EditorWindow, LayoutGrowsWithTheHostWindow) {
+  const int initialWidth = window->getSize().width;
+  window->setSize({initialWidth + 300, 900});
+  EXPECT_TRUE(waitUntil([&] { return window->findColourBounds(kLastBandColour).getRight() > initialWidth; }));
 }
 
 TEST_F(EditorWindow, ReopensAtItsLastSize) {
@@ -168,6 +170,8 @@ TEST_F(EditorWindow, TakesItsSizeFromARestoredState) {
 
 TEST_F(EditorWindow, NeverExecutesAPresetName) {
   const std::string script = R"(gyrefoldView.send('{"type":"setParam","id":"room.mixPct","value":99}'))";
+  // Waits for the first paint to finish, so that only a new name changes the screen.
+  locateKnob();
   HostState state = plugin.getState();
   for (const std::string& name : {"\"}});" + script + "//", "');" + script + "//", "`);" + script + "//",
                                   "</script><script>" + script + "</script>"}) {

@@ -15,7 +15,6 @@
 namespace gyrefold::test {
 namespace {
 
-constexpr std::uint32_t kFirstBandColour = 0xFFFF8A5B;
 constexpr std::uint32_t kOpaque = 0xFF000000;
 
 class WindowFrame final : public juce::Component {
@@ -116,12 +115,11 @@ juce::Image HostWindow::takeScreenshot() const {
   return screenshot;
 }
 
-juce::Rectangle<int> HostWindow::findFirstBandBounds() const {
+juce::Rectangle<int> HostWindow::findColourBounds(std::uint32_t argb) const {
   const juce::Image screenshot = takeScreenshot();
   const juce::Image::BitmapData pixels(screenshot, juce::Image::BitmapData::readOnly);
-  return findMatchingBounds(screenshot.getBounds(), [&](int x, int y) {
-    return pixels.getPixelColour(x, y).getARGB() == kFirstBandColour;
-  });
+  return findMatchingBounds(screenshot.getBounds(),
+                            [&](int x, int y) { return pixels.getPixelColour(x, y).getARGB() == argb; });
 }
 
 juce::Rectangle<int> findChangedBounds(const juce::Image& before, const juce::Image& after) {

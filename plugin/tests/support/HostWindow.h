@@ -6,6 +6,10 @@
 
 namespace gyrefold::test {
 
+// From src/components/theme.ts.
+inline constexpr std::uint32_t kFirstBandColour = 0xFFFF8A5B;
+inline constexpr std::uint32_t kLastBandColour = 0xFF7FB2FF;
+
 /// A host's window around the plugin's editor, positioned at the screen's origin.
 class HostWindow final : private juce::KeyListener {
  public:
@@ -20,9 +24,9 @@ class HostWindow final : private juce::KeyListener {
 
   [[nodiscard]] juce::Image takeScreenshot() const;
 
-  /// The bounding box of the pixels in band 1's colour. Empty until the Main screen is drawn.
-  [[nodiscard]] juce::Rectangle<int> findFirstBandBounds() const;
-  [[nodiscard]] bool isMainScreenVisible() const { return !findFirstBandBounds().isEmpty(); }
+  /// The bounding box of the pixels that have exactly this colour.
+  [[nodiscard]] juce::Rectangle<int> findColourBounds(std::uint32_t argb) const;
+  [[nodiscard]] bool isMainScreenVisible() const { return !findColourBounds(kFirstBandColour).isEmpty(); }
 
  private:
   bool keyPressed(const juce::KeyPress& key, juce::Component* /*origin*/) override {

@@ -57,10 +57,10 @@ PlugWindow::PlugWindow(Window editorWindow, GtkWidget* content)
 }
 
 void PlugWindow::show(const GdkRectangle& area) const {
-  gtk_widget_set_size_request(plug_, area.width, area.height);
+  // Not XResizeWindow: GTK would restore the size that it last asked for.
+  gtk_window_resize(GTK_WINDOW(plug_), area.width, area.height);
   gtk_widget_show_all(plug_);
-  XMoveResizeWindow(display_, window_, area.x, area.y, static_cast<unsigned>(area.width),
-                    static_cast<unsigned>(area.height));
+  XMoveWindow(display_, window_, area.x, area.y);
   XMapWindow(display_, window_);
 }
 
