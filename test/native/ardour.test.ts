@@ -1,6 +1,6 @@
 // The built VST3 in headless Ardour. CTest passes the bundle's path.
 import assert from 'node:assert/strict';
-import { execFileSync, spawnSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { cpSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { before, test } from 'node:test';
@@ -24,6 +24,8 @@ before(() => {
     HOME: homeDirectory,
     LD_LIBRARY_PATH: libraryDirectory,
     SESSION_DIRECTORY: sessionDirectory,
+    // Turns off Ardour's own SIMD mixing. On an AVX-512 CPU, Ardour 7 overruns its export buffer with it.
+    ARDOUR_FPU_FLAGS: '0',
   };
   const options = { env, encoding: 'utf8', stdio: 'pipe', timeout: 300_000 };
 
@@ -39,10 +41,8 @@ before(() => {
   execFileSync(`${versionedName}-lua`, [script], options);
   for (const exportName of ['first', 'second']) {
     const exportOptions = { ...options, env: { ...env, EXPORT_NAME: exportName } };
-    const { stdout, stderr } = spawnSync(`${versionedName}-lua`, [script], exportOptions);
-    // The exit code is ignored: Ardour 7 may abort while freeing an export that had any plugin with latency.
-    assert.match(stdout, /^Export finished$/m, stderr);
-    sessionOutput = stdout;
+    sessionOutput = execFileSync(`${versionedName}-lua`, [script], exportOptions);
+    assert.match(sessionOutput, /^Export finished$/m);
   }
 });
 
