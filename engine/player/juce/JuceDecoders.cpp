@@ -18,7 +18,7 @@ using Reader = std::unique_ptr<juce::AudioFormatReader>;
 juce::File juceFile(const std::filesystem::path& path) { return {juce::String(utf8Of(path))}; }
 
 /// Notices when a decoder asks for more than there is.
-class WatchedFile final : public juce::FileInputStream {
+class WatchedFile : public juce::FileInputStream {
  public:
   explicit WatchedFile(const std::filesystem::path& path) : FileInputStream(juceFile(path)) {
     if (failedToOpen()) throw std::runtime_error(getStatus().getErrorMessage().toStdString());
@@ -29,6 +29,23 @@ class WatchedFile final : public juce::FileInputStream {
 
  private:
   bool ranOut_ = false;
+};
+
+/// Records whether JUCE's AIFF reader, which reads each chunk ID with `readInt`, found the sample chunk.
+class AiffFile final : public WatchedFile {
+ public:
+  using WatchedFile::WatchedFile;
+
+  int readInt() override {
+    const int value = WatchedFile::readInt();
+    if (value == static_cast<int>(juce::ByteOrder::littleEndianInt("SSND"))) hasSampleChunk_ = true;
+    return value;
+  }
+
+  [[nodiscard]] bool hasSampleChunk() const { return hasSampleChunk_; }
+
+ private:
+  bool hasSampleChunk_ = false;
 };
 
 /// Null when the stream is not of this format.
@@ -115,10 +132,8 @@ class Mp3Decoder final : public Decoder {
   juce::int64 position_ = 0;
 };
 
-/// Null unless the file is in this uncompressed format, with whole bytes a sample.
-template <typename Format>
-std::unique_ptr<Decoder> openUncompressed(const std::filesystem::path& path) {
-  Reader reader = readerOf<Format>(std::make_unique<WatchedFile>(path));
+/// Null unless there is a reader, with whole bytes a sample.
+std::unique_ptr<Decoder> createPcmDecoder(Reader reader) {
   if (!reader || reader->numChannels > kMostChannels) return nullptr;
   if (reader->bitsPerSample == 0 || reader->bitsPerSample > 32 || reader->bitsPerSample % 8 != 0)
     return nullptr;
@@ -128,10 +143,23 @@ std::unique_ptr<Decoder> openUncompressed(const std::filesystem::path& path) {
   reader->read(firstFrame.getArrayOfWritePointers(), 1, 0, 1);
   const unsigned frameBytes = reader->numChannels * reader->bitsPerSample / 8;
   const juce::int64 framesAfterFirst = reader->input->getNumBytesRemaining() / frameBytes;
-  // JUCE reports success for a missing first frame, and reads from offset 0 if the data chunk is missing.
+  // JUCE reports success for a missing first frame, and reads a WAV without a data chunk from offset 0.
   const bool hasData = framesAfterFirst > 0 && reader->input->getPosition() > frameBytes;
   reader->lengthInSamples = hasData ? std::min(reader->lengthInSamples, 1 + framesAfterFirst) : 0;
   return std::make_unique<JuceDecoder>(std::move(reader));
+}
+
+std::unique_ptr<Decoder> openWav(const std::filesystem::path& path) {
+  return createPcmDecoder(readerOf<juce::WavAudioFormat>(std::make_unique<WatchedFile>(path)));
+}
+
+std::unique_ptr<Decoder> openAiff(const std::filesystem::path& path) {
+  auto stream = std::make_unique<AiffFile>(path);
+  const AiffFile& file = *stream;
+  Reader reader = readerOf<juce::AiffAudioFormat>(std::move(stream));
+  // JUCE accepts such a file, and would read its samples from an uninitialised offset.
+  if (reader && !file.hasSampleChunk()) throw std::runtime_error("The AIFF file has no SSND chunk.");
+  return createPcmDecoder(std::move(reader));
 }
 
 std::unique_ptr<Decoder> openFlac(const std::filesystem::path& path) {
@@ -175,8 +203,7 @@ OpenDecoder makeJuceDecoders(const PlayerPlatform& platform) {
     const std::filesystem::path path = platform.resolveFileUri(uri);
     if (!std::filesystem::is_regular_file(path)) throw std::runtime_error("The file is gone.");
     // FLAC comes late, because its decoder searches a whole file before it gives up.
-    for (const auto open : {openUncompressed<juce::WavAudioFormat>, openUncompressed<juce::AiffAudioFormat>,
-                            openMp3, openVorbis, openFlac, openWithSystem}) {
+    for (const auto open : {openWav, openAiff, openMp3, openVorbis, openFlac, openWithSystem}) {
       if (auto decoder = open(path)) return decoder;
     }
     if (auto decoder = platform.openOtherFormat(path)) return decoder;

@@ -1,4 +1,4 @@
-#include <gtest/gtest.h>
+#include <gmock/gmock.h>
 
 #include <algorithm>
 #include <fstream>
@@ -42,6 +42,15 @@ TEST(CorruptFiles, AreRejectedOrDecodeWithinTheLevelLimit) {
     }
   }
   EXPECT_GT(rejectedCount, 40);
+}
+
+TEST(CorruptFiles, AiffWithoutASampleChunkIsRejected) {
+  std::string bytes = readFile("test/fixtures/audio/s16-44k-stereo.aiff", 1'000'000).value();
+  bytes.replace(bytes.find("SSND"), 4, "JUNK");
+  const TemporaryFile file(std::filesystem::temp_directory_path());
+  std::ofstream(file.path(), std::ios::binary) << bytes;
+  EXPECT_THAT([&] { makeJuceDecoders({})(uriOfFile(file.path())); },
+              testing::ThrowsMessage<std::runtime_error>(testing::HasSubstr("no SSND chunk")));
 }
 
 }  // namespace
