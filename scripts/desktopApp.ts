@@ -6,13 +6,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import attempt from 'lodash-es/attempt';
 import { createTemporaryDirectory, findTool } from './tools';
 
-const START_TIMEOUT_MS = 60_000;
+const TIMEOUT_MS = 60_000;
 const PLAY_BUTTON = { x: 980, y: 32 };
 
 /** `point` is relative to the app's window at its default size of 1280 by 800. */
 export function clickInWindow({ x, y }: { x: number; y: number }): void {
   const command = `search --sync --onlyvisible --name ^Gyrefold$ mousemove --window %1 ${x} ${y} click 1`;
-  execFileSync(findTool('xdotool'), command.split(' '), { timeout: START_TIMEOUT_MS });
+  execFileSync(findTool('xdotool'), command.split(' '), { timeout: TIMEOUT_MS });
 }
 
 /** The app registers its JACK ports only while it plays. */
@@ -33,11 +33,21 @@ export function launchDesktopApp(program: string, settings: object): ChildProces
 
 /** Retries, because clicks are lost until the page has loaded. */
 export async function pressPlay(): Promise<void> {
-  for (const endMs = Date.now() + START_TIMEOUT_MS; Date.now() < endMs;) {
+  for (const endMs = Date.now() + TIMEOUT_MS; Date.now() < endMs;) {
     // xdotool's search fails with BadWindow if a start-up window closes while it runs.
     attempt(() => clickInWindow(PLAY_BUTTON));
     await sleep(3000);
     if (isDesktopAppPlaying()) return;
   }
-  throw new Error(`The desktop app opened no JACK port within ${START_TIMEOUT_MS} ms.`);
+  throw new Error(`The desktop app opened no JACK port within ${TIMEOUT_MS} ms.`);
+}
+
+/** Closes the app's JACK client. A server whose client was killed takes long to exit, and keeps its name. */
+export async function pressPause(): Promise<void> {
+  clickInWindow(PLAY_BUTTON);
+  for (const endMs = Date.now() + TIMEOUT_MS; Date.now() < endMs;) {
+    await sleep(200);
+    if (!isDesktopAppPlaying()) return;
+  }
+  throw new Error(`The desktop app did not close its JACK ports within ${TIMEOUT_MS} ms.`);
 }

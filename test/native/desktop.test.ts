@@ -5,7 +5,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { pathToFileURL } from 'node:url';
-import { launchDesktopApp, pressPlay } from '../../scripts/desktopApp';
+import { launchDesktopApp, pressPause, pressPlay } from '../../scripts/desktopApp';
 import { JACK_RATE_HZ, startJackServer } from '../../scripts/startJackServer';
 import { createTemporaryDirectory, findTool } from '../../scripts/tools';
 import { createTrebleWav, measureTremolo } from '../support/measureTremolo';
@@ -18,7 +18,7 @@ test('Play sends the stored file through the stored patch to the JACK device', a
   writeFileSync(sourcePath, createTrebleWav(1));
   const uri = pathToFileURL(sourcePath);
 
-  startJackServer();
+  startJackServer('gyrefold-desktop-test');
   launchDesktopApp(process.argv[2], {
     fileUri: uri,
     pickedUri: uri,
@@ -27,6 +27,7 @@ test('Play sends the stored file through the stored patch to the JACK device', a
   });
   await pressPlay();
   execFileSync(findTool('jack_rec'), ['-f', recordingPath, '-d', '2', '-B', '1000000', 'Gyrefold:out_1']);
+  await pressPause();
 
   // The first 100 ms may precede the recorder's connection.
   const samples = readLeftChannel(recordingPath).subarray(JACK_RATE_HZ / 10);

@@ -17,7 +17,7 @@ const dataDirectory = createTemporaryDirectory();
 let runInHost;
 
 before(async () => {
-  startJackServer();
+  startJackServer('gyrefold-phone-test');
   runInHost = await preparePhoneHost(process.argv[2], 'test/native/phone/runCase.ts', dataDirectory);
 });
 
