@@ -19,11 +19,17 @@ before(() => {
   // Debian names Ardour's directories and tools after its major version, as in "ardour7".
   const versionedName = readdirSync('/usr/lib').find((name) => /^ardour\d+$/.test(name));
   const libraryDirectory = join('/usr/lib', versionedName);
+  // Only the export formats are copied. Ardour aborts on exit if it is still loading its MIDI patch names.
+  const dataDirectory = join(homeDirectory, 'data');
+  cpSync(join('/usr/share', versionedName, 'export'), join(dataDirectory, 'export'), { recursive: true });
   const env = {
     PATH: process.env.PATH,
     HOME: homeDirectory,
     LD_LIBRARY_PATH: libraryDirectory,
     SESSION_DIRECTORY: sessionDirectory,
+    ARDOUR_CONFIG_PATH: join('/etc', versionedName),
+    ARDOUR_DATA_PATH: dataDirectory,
+    ARDOUR_DLL_PATH: libraryDirectory,
     // Turns off Ardour's own SIMD mixing. On an AVX-512 CPU, Ardour 7 overruns its export buffer with it.
     ARDOUR_FPU_FLAGS: '0',
   };
@@ -38,10 +44,11 @@ before(() => {
   );
   execFileSync(join(libraryDirectory, 'ardour-vst3-scanner'), ['-f', bundlePath], options);
   const script = join(__dirname, 'ardourSession.lua');
-  execFileSync(`${versionedName}-lua`, [script], options);
+  const luaRunner = join(libraryDirectory, 'luasession');
+  execFileSync(luaRunner, [script], options);
   for (const exportName of ['first', 'second']) {
     const exportOptions = { ...options, env: { ...env, EXPORT_NAME: exportName } };
-    sessionOutput = execFileSync(`${versionedName}-lua`, [script], exportOptions);
+    sessionOutput = execFileSync(luaRunner, [script], exportOptions);
     assert.match(sessionOutput, /^Export finished$/m);
   }
 });
