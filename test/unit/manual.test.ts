@@ -1,7 +1,6 @@
 import fc from 'fast-check';
-import { foldForSearch } from '../../src/services/language/foldForSearch';
+import { foldForSearch, splitSearchTerms } from '../../src/services/language/foldForSearch';
 import { LANGUAGES } from '../../src/services/language/languages';
-import { splitSearchTerms } from '../../src/services/language/foldForSearch';
 import { markMatches } from '../../src/services/manual/markMatches';
 import { readManual } from '../../src/services/manual/readManual';
 import { renderChapter } from '../../src/services/manual/renderChapter';

@@ -21,12 +21,14 @@ inline int runWithMessageLoop(const std::function<int()>& work) {
   return result.get();
 }
 
-/// Blocks until `work` has run, and rethrows its exception.
-inline void runOnMessageThread(const std::function<void()>& work) {
+inline std::future<void> postToMessageThread(const std::function<void()>& work) {
   const auto task = std::make_shared<std::packaged_task<void()>>(work);
   auto completion = task->get_future();
   juce::MessageManager::callAsync([task] { (*task)(); });
-  completion.get();
+  return completion;
 }
+
+/// Blocks until `work` has run, and rethrows its exception.
+inline void runOnMessageThread(const std::function<void()>& work) { postToMessageThread(work).get(); }
 
 }  // namespace gyrefold::test

@@ -37,9 +37,8 @@ juce::Rectangle<int> findMatchingBounds(juce::Rectangle<int> searchArea, Predica
 /// Runs `work` as the last message in the queue. JUCE handles no X11 event until the queue is empty, so a
 /// message posted from another message has nothing from X11 behind it.
 void runAfterPendingMessages(const std::function<void()>& work) {
-  const auto task = std::make_shared<std::packaged_task<void()>>(work);
-  auto completion = task->get_future();
-  runOnMessageThread([&] { juce::MessageManager::callAsync([task] { (*task)(); }); });
+  std::future<void> completion;
+  runOnMessageThread([&] { completion = postToMessageThread(work); });
   completion.get();
 }
 

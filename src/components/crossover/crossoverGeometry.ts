@@ -12,7 +12,7 @@ export const AXIS_HEIGHT = 18;
 
 /** Where a frequency lies along the axis, from 0 to 1. */
 export function getAxisFraction(frequencyHz: number): number {
-  return Math.log(frequencyHz / AXIS_LOW_HZ) / Math.log(AXIS_HIGH_HZ / AXIS_LOW_HZ);
+  return Math.log2(frequencyHz / AXIS_LOW_HZ) / AXIS_OCTAVES;
 }
 
 // The axis and the handles' taper are both logarithmic, so a handle's travel is a section of the axis.
